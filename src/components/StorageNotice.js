@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { saveRiderData, selectHasWriteFailed } from '../data/storageSlice';
+import { createThemedStyles } from '../theme';
+import { Notice } from './Notice';
+
+/** Reports a storage fault on whichever screen has the focus. */
+export function StorageNotice() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const hasWriteFailed = useSelector(selectHasWriteFailed);
+
+  if (!isFocused || !hasWriteFailed) {
+    return null;
+  }
+
+  return (
+    <Notice
+      tone="danger"
+      message={t('storage.writeFailed')}
+      action={{ label: t('common.retry'), onPress: () => dispatch(saveRiderData()) }}
+      style={styles.notice}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+}));

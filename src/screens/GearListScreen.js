@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../components/Screen';
+import { TabHeader } from '../components/TabHeader';
+
+export function GearListScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Gear')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+export const typography = {
+  display: { fontSize: 52, lineHeight: 58, fontWeight: '800', letterSpacing: -1.5 },
+  statistic: { fontSize: 34, lineHeight: 40, fontWeight: '800', letterSpacing: -1 },
+  screenTitle: { fontSize: 32, lineHeight: 38, fontWeight: '800', letterSpacing: -0.8 },
+  title: { fontSize: 24, lineHeight: 29, fontWeight: '800', letterSpacing: -0.6 },
+  heading: { fontSize: 20, lineHeight: 25, fontWeight: '800', letterSpacing: -0.4 },
+  value: { fontSize: 18, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2 },
+  button: { fontSize: 16, lineHeight: 21, fontWeight: '700' },
+  bodyStrong: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: '500' },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  eyebrow: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
+};

@@ -1,0 +1,2 @@
+export const positionProvider = {};
+export const placeNamer = {};

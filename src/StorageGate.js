@@ -1,3 +1,5 @@
+import CircleArrowUpIcon from 'lucide-react-native/icons/circle-arrow-up';
+import DatabaseIcon from 'lucide-react-native/icons/database';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -18,13 +20,18 @@ export function StorageGate({ children }) {
     return null;
   }
 
-  if (loadStatus !== 'ready') {
+  if (loadStatus === 'readFailed') {
     return (
       <FaultScreen
-        translationKey={`storage.${loadStatus}`}
+        icon={DatabaseIcon}
+        translationKey="storage.readFailed"
         onRetry={() => dispatch(loadStoredData())}
       />
     );
+  }
+
+  if (loadStatus === 'newerFormat') {
+    return <FaultScreen icon={CircleArrowUpIcon} translationKey="storage.newerFormat" />;
   }
 
   return children;

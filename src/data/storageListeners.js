@@ -1,4 +1,9 @@
-import { saveRiderData, selectLoadStatus, selectRiderData } from './storageSlice';
+import {
+  quarantineAcknowledged,
+  saveRiderData,
+  selectLoadStatus,
+  selectRiderData,
+} from './storageSlice';
 import { selectForecasts } from './weatherSlice';
 
 function createChangePredicate(selectValue) {
@@ -14,9 +19,14 @@ export function addStorageListeners(startListening) {
   });
 
   startListening({
+    actionCreator: quarantineAcknowledged,
+    effect: (_, { dispatch }) => dispatch(saveRiderData()),
+  });
+
+  startListening({
     predicate: createChangePredicate(selectForecasts),
     effect: (_, { getState, extra: { repository } }) =>
       // The cache is disposable, so a failed write is not reported.
-      repository.writeData({ forecasts: selectForecasts(getState()) }).catch(() => {}),
+      repository.writeForecasts(selectForecasts(getState())).catch(() => {}),
   });
 }

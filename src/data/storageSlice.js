@@ -5,6 +5,7 @@ import { selectChecklistItems } from './checklistSlice';
 import { selectDeviceLocale } from './deviceSlice';
 import { selectGearItems } from './gearSlice';
 import { selectLocations } from './locationsSlice';
+import { deletePhotos, findOrphanedPhotos } from './photoFiles';
 import { riderDataLoaded } from './riderDataLoaded';
 import { selectSettings } from './settingsSlice';
 import { forecastCacheLoaded } from './weatherSlice';
@@ -17,12 +18,20 @@ export const storageSlice = createSlice({
   name: 'storage',
   initialState: { loadStatus: 'loading', hasWriteFailed: false, quarantine: [] },
   reducers: {
+    loadStarted(storage) {
+      storage.loadStatus = 'loading';
+    },
     loadFailed(storage, { payload: loadStatus }) {
       storage.loadStatus = loadStatus;
     },
     loadSucceeded(storage, { payload: quarantine }) {
       storage.loadStatus = 'ready';
       storage.quarantine = quarantine;
+    },
+    quarantineAcknowledged(storage) {
+      for (const entry of storage.quarantine) {
+        entry.isAcknowledged = true;
+      }
     },
     writeFailed(storage) {
       storage.hasWriteFailed = true;
@@ -35,11 +44,19 @@ export const storageSlice = createSlice({
     selectLoadStatus: storage => storage.loadStatus,
     selectHasWriteFailed: storage => storage.hasWriteFailed,
     selectQuarantine: storage => storage.quarantine,
+    selectIsQuarantineAcknowledged: storage =>
+      storage.quarantine.every(entry => entry.isAcknowledged),
   },
 });
 
-const { loadFailed, loadSucceeded, writeFailed, writeSucceeded } = storageSlice.actions;
-export const { selectHasWriteFailed, selectLoadStatus, selectQuarantine } = storageSlice.selectors;
+const { loadFailed, loadStarted, writeFailed, writeSucceeded } = storageSlice.actions;
+export const { loadSucceeded, quarantineAcknowledged } = storageSlice.actions;
+export const {
+  selectHasWriteFailed,
+  selectIsQuarantineAcknowledged,
+  selectLoadStatus,
+  selectQuarantine,
+} = storageSlice.selectors;
 
 export const selectRiderData = createSelector(
   [selectLocations, selectGearItems, selectChecklistItems, selectSettings],
@@ -47,35 +64,36 @@ export const selectRiderData = createSelector(
 );
 
 export function loadStoredData() {
-  return async (dispatch, getState, { repository }) => {
+  return async (dispatch, getState, { photoStore, repository }) => {
+    dispatch(loadStarted());
     const { tempUnit, windUnit } = selectDeviceLocale(getState());
-    let result;
+    let storedData;
     try {
-      result = await repository.readData({ ...DEFAULT_SETTINGS, tempUnit, windUnit });
+      storedData = await repository.readData({ ...DEFAULT_SETTINGS, tempUnit, windUnit });
     } catch {
       dispatch(loadFailed('readFailed'));
       return;
     }
-    if (result === null) {
+    if (storedData === null) {
       dispatch(loadFailed('newerFormat'));
       return;
     }
-    const { forecasts, quarantine, ...riderData } = result.data;
+    const { riderData, quarantine, forecasts } = storedData;
+    // Listed before any screen renders, so the list cannot include a photo that is being saved.
+    const photoFileNames = await photoStore.listPhotos().catch(() => []);
+
     dispatch(forecastCacheLoaded(forecasts));
     dispatch(riderDataLoaded(riderData));
-    dispatch(loadSucceeded([...quarantine, ...result.rejectedEntries]));
+    dispatch(loadSucceeded(quarantine));
+    await deletePhotos(photoStore, findOrphanedPhotos(photoFileNames, riderData.gear, quarantine));
   };
 }
 
 /** Resolves with whether the rider's current data is in storage. Never rejects. */
 export function saveRiderData() {
   return async (dispatch, getState, { repository }) => {
-    const state = getState();
     try {
-      await repository.writeData({
-        ...selectRiderData(state),
-        quarantine: selectQuarantine(state),
-      });
+      await repository.writeRiderData(selectRiderData(getState()), selectQuarantine(getState()));
     } catch {
       dispatch(writeFailed());
       return false;

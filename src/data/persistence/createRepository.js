@@ -15,6 +15,13 @@ export function createRepository(storage) {
     return isNewerFormat ? null : parseStoredData(rawValues, defaultSettings);
   }
 
+  function enqueueWrite(runWrite) {
+    const write = writeQueue.then(runWrite);
+    // The caller handles a rejection; it must not block later writes.
+    writeQueue = write.catch(() => {});
+    return write;
+  }
+
   async function writeChangedValues(values) {
     const changedEntries = Object.entries(values).filter(
       ([key, value]) => value !== writtenValues[key],
@@ -30,15 +37,18 @@ export function createRepository(storage) {
   }
 
   /**
-   * Atomically writes each of `values` that differs from its last successful write, so a change
-   * whose write failed is part of the next one. Writes run in call order.
+   * Writes each value that differs from its last successful write, so a change whose write failed
+   * is part of the next one. The write is atomic, so an invalid stored value is never overwritten
+   * without its copy in `quarantine`.
    */
-  function writeData(values) {
-    const write = writeQueue.then(() => writeChangedValues(values));
-    // The caller handles a rejection; it must not block later writes.
-    writeQueue = write.catch(() => {});
-    return write;
+  function writeRiderData(riderData, quarantine) {
+    return enqueueWrite(() => writeChangedValues({ ...riderData, quarantine }));
   }
 
-  return { readData, writeData };
+  /** Leaves `formatVersion` as it is, because that describes the stored rider data. */
+  function writeForecasts(forecasts) {
+    return enqueueWrite(() => storage.setMany({ forecasts: JSON.stringify(forecasts) }));
+  }
+
+  return { readData, writeRiderData, writeForecasts };
 }

@@ -1,71 +1,49 @@
 import { z } from 'zod/v3';
 
-import { checklistItemSchema } from '../../domain/checklist';
 import { cachedForecastSchema } from '../../domain/forecast';
-import { gearItemSchema } from '../../domain/gear';
-import { locationSchema } from '../../domain/location';
-import { settingsSchema } from '../../domain/settings';
+import { parseJson } from './parseJson';
+import { validateRiderData } from './validateRiderData';
 
-const quarantineEntrySchema = z.object({ key: z.string(), rawValue: z.string() });
-
-/** Returns undefined if `text` is not JSON or does not match `schema`. */
-function parseJson(text, schema) {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-}
+const recordListSchema = z.array(z.unknown());
+const quarantineSchema = z.array(
+  z.object({ key: z.string(), rawValue: z.string(), isAcknowledged: z.boolean() }),
+);
 
 /**
- * Validates `rawValues`, a map from storage key to JSON text or null.
- *
- * Returns `{ data, rejectedEntries }`. Every value that fails validation is left out of `data`
- * and listed in `rejectedEntries` as `{ key, rawValue }`; invalid forecasts are only dropped.
+ * Parses `rawValues`, a map from storage key to JSON text or null, into
+ * `{ riderData, quarantine, forecasts }`. The text of each value that fails validation is appended
+ * to `quarantine`, except for an invalid forecast cache, which is dropped.
  */
 export function parseStoredData(rawValues, defaultSettings) {
-  const rejectedEntries = [];
+  const corruptEntries = [];
 
-  function parseContainer(key, schema, emptyValue) {
+  function parseValue(key, schema, emptyValue) {
     const rawValue = rawValues[key] ?? null;
-    const container = rawValue === null ? emptyValue : parseJson(rawValue, schema);
-    if (container === undefined) {
-      rejectedEntries.push({ key, rawValue });
+    const value = rawValue === null ? emptyValue : parseJson(rawValue, schema);
+    if (value === undefined) {
+      corruptEntries.push({ key, rawValue });
     }
-    return container ?? emptyValue;
+    return value ?? emptyValue;
   }
 
-  function parseRecords(key, recordSchema) {
-    return parseContainer(key, z.array(z.unknown()), []).flatMap(record => {
-      const result = recordSchema.safeParse(record);
-      if (!result.success) {
-        rejectedEntries.push({ key, rawValue: JSON.stringify(record) });
-      }
-      return result.success ? [result.data] : [];
-    });
-  }
+  const storedQuarantine = parseValue('quarantine', quarantineSchema, []);
+  const { riderData, rejectedEntries } = validateRiderData(
+    {
+      locations: parseValue('locations', recordListSchema, []),
+      gear: parseValue('gear', recordListSchema, []),
+      checklist: parseValue('checklist', recordListSchema, []),
+      settings: parseValue('settings', z.record(z.unknown()), {}),
+    },
+    defaultSettings,
+  );
+  const newEntries = [...corruptEntries, ...rejectedEntries].map(entry => ({
+    ...entry,
+    isAcknowledged: false,
+  }));
 
-  function parseSettings() {
-    const storedSettings = parseContainer('settings', z.record(z.unknown()), {});
-    const settings = { ...defaultSettings };
-    for (const [name, schema] of Object.entries(settingsSchema.shape)) {
-      const value = storedSettings[name];
-      if (schema.safeParse(value).success) {
-        settings[name] = value;
-      } else if (value !== undefined) {
-        rejectedEntries.push({ key: 'settings', rawValue: JSON.stringify({ [name]: value }) });
-      }
-    }
-    return settings;
-  }
-
-  const data = {
-    locations: parseRecords('locations', locationSchema),
-    gear: parseRecords('gear', gearItemSchema),
-    checklist: parseRecords('checklist', checklistItemSchema),
-    settings: parseSettings(),
-    quarantine: parseRecords('quarantine', quarantineEntrySchema),
+  return {
+    riderData,
+    quarantine: [...storedQuarantine, ...newEntries],
     forecasts: parseJson(rawValues.forecasts, z.record(cachedForecastSchema)) ?? {},
   };
-  return { data, rejectedEntries };
 }

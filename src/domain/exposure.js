@@ -2,7 +2,7 @@ import { roundTo } from './numbers';
 
 const WIND_CHILL_MAX_TEMP_C = 10;
 const HIGHWAY_COOLING_C = 3;
-const RAINY_PRECIP_MM = 0.2;
+export const RAINY_PRECIP_MM = 0.2;
 const WINDY_GUST_KMH = 40;
 
 /** Environment Canada's wind chill index, which is defined for `tempC` up to 10 °C. */

@@ -1,3 +1,4 @@
+import { findFirstInOrder } from './collections';
 import { getLowestCoveredC, isWaterproof } from './gear';
 import { roundTo } from './numbers';
 
@@ -44,10 +45,10 @@ export function rankFittingGear(items, exposure) {
 /** Returns the item with the smallest range distance, or undefined if `items` is empty. */
 export function findNearestGear(items, exposure) {
   const { effectiveC } = exposure;
-  const [nearestItem] = [...items].sort(
+  return findFirstInOrder(
+    items,
     (first, second) =>
       getRangeDistanceC(first, effectiveC) - getRangeDistanceC(second, effectiveC) ||
       compareGear(first, second, exposure),
   );
-  return nearestItem;
 }

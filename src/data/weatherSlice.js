@@ -1,5 +1,6 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
+import { findMinBy } from '../domain/collections';
 import { isForecastStale } from '../domain/forecast';
 import { hasSameCoordinates } from '../domain/location';
 import { selectIsOnline, selectNow } from './deviceSlice';
@@ -82,14 +83,21 @@ export const weatherSlice = createSlice({
   selectors: {
     selectForecasts: weather => weather.forecasts,
     selectForecastRequests: weather => weather.requests,
+    selectOldestFetchTime: weather =>
+      findMinBy(Object.values(weather.forecasts), ({ fetchedAt }) => Date.parse(fetchedAt))
+        ?.fetchedAt,
     selectIsRefreshing: weather =>
       Object.values(weather.requests).some(request => request.status === 'pending'),
   },
 });
 
 export const { forecastCacheLoaded } = weatherSlice.actions;
-export const { selectForecastRequests, selectForecasts, selectIsRefreshing } =
-  weatherSlice.selectors;
+export const {
+  selectForecastRequests,
+  selectForecasts,
+  selectIsRefreshing,
+  selectOldestFetchTime,
+} = weatherSlice.selectors;
 
 export function refreshAllForecasts() {
   return (dispatch, getState) =>

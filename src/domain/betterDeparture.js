@@ -11,7 +11,7 @@ const SHIFTS_HOURS = [1, -1, 2, -2, 3, -3, 4, 5, 6];
 const MIN_PROBABILITY_DROP_PCT = 20;
 const PROBLEM_TYPES = ['rain', ...HAZARD_TYPES];
 
-/** Returns `{ problems, peakRain }` for `leg`, or null if any of its readings has no data. */
+/** Returns `{ departureMs, problems, peakRain }`, or null if a reading of `leg` has no data. */
 function assessLeg(leg, { stops, settings, now }) {
   const readings = readLeg(stops, leg, now);
   const samples = toSamples(readings, settings);
@@ -21,7 +21,7 @@ function assessLeg(leg, { stops, settings, now }) {
   const problems = new Set(
     samples.flatMap(sample => (sample.rainy ? ['rain', ...sample.hazards] : sample.hazards)),
   );
-  return { problems, peakRain: getPeakRain(samples) };
+  return { departureMs: leg.departureMs, problems, peakRain: getPeakRain(samples) };
 }
 
 function addsProblem(planned, shifted) {
@@ -44,7 +44,7 @@ function listAvoidedProblems(planned, shifted) {
 
 /**
  * Searches the cached forecasts for a departure that avoids rain or a hazard and adds neither.
- * Returns `{ departureMs, arrivalTime, avoidedProblems, plannedRain, shiftedRain }` or null.
+ * Returns `{ arrivalTime, avoidedProblems, planned, shifted }` (see `assessLeg`), or null.
  */
 export function findBetterDeparture({ stops, settings, now }) {
   const leg = getOutboundLeg(settings, now);
@@ -68,10 +68,7 @@ export function findBetterDeparture({ stops, settings, now }) {
       return [];
     }
     const avoidedProblems = listAvoidedProblems(planned, shifted);
-    const rain = { plannedRain: planned.peakRain, shiftedRain: shifted.peakRain };
-    return avoidedProblems.length > 0
-      ? [{ departureMs, arrivalTime, avoidedProblems, ...rain }]
-      : [];
+    return avoidedProblems.length > 0 ? [{ arrivalTime, avoidedProblems, planned, shifted }] : [];
   });
 
   return findMaxBy(suggestions, suggestion => suggestion.avoidedProblems.length) ?? null;

@@ -1,26 +1,63 @@
-import { detectHazards } from './hazards';
+import { needsLiner } from './gearFit';
+import { getHourlySeries } from './hourlySeries';
 import { recommendGear } from './recommendation';
+import { toSamples } from './rideSamples';
 import { getOutboundLeg, getPassingTimeMs } from './rideTimes';
 import { getRouteFractions, getRouteRole } from './route';
 import { readStop } from './stopReading';
 
+/** Resolves the ids of a recommendation to the rows that a card lists. */
+function listGearRows({ picks, alternatives, missingCategories, effectiveC }, gearItems) {
+  const findItem = gearId => gearItems.find(item => item.id === gearId);
+  const isSaved = category => gearItems.some(item => item.category === category);
+  const missingClothing = missingCategories.filter(category => category !== 'rainsuit');
+
+  return {
+    picks: Object.values(picks).map(({ gearId, useLiner }) => ({
+      item: findItem(gearId),
+      useLiner,
+    })),
+    alternatives: Object.values(alternatives)
+      .flat()
+      .map(findItem)
+      .map(item => {
+        const isOutOfRange = missingCategories.includes(item.category);
+        return { item, isOutOfRange, useLiner: !isOutOfRange && needsLiner(item, effectiveC) };
+      }),
+    unfitCategories: missingClothing.filter(isSaved),
+    unsavedCategories: missingClothing.filter(category => !isSaved(category)),
+    lacksRainGear: missingCategories.includes('rainsuit'),
+  };
+}
+
+function describeSample(sample, { forecast, gearItems, settings }) {
+  const recommendation = recommendGear({ snapshot: sample.snapshot, gearItems, settings });
+  return {
+    sample,
+    settings,
+    hazards: sample.hazards.map(type => ({ type, sample })),
+    hourlySeries: getHourlySeries(forecast, sample.timeMs, settings),
+    gear: gearItems.length > 0 ? listGearRows(recommendation, gearItems) : null,
+  };
+}
+
 /**
  * Returns one card for each of `stops`: its reading (see `readStop`) at the time that the rider
- * passes it, with `role`, `forecast`, `hazards` and `recommendation` (null without a snapshot).
+ * passes it, its `role` and `timeZone` and, if it has data, the result of `describeSample`.
  */
 export function buildLocationCards({ stops, gearItems, settings, now }) {
   const leg = getOutboundLeg(settings, now);
   const fractions = getRouteFractions(stops.map(stop => stop.location));
 
   return stops.map((stop, index) => {
+    const { forecast } = stop;
     const reading = readStop(stop, getPassingTimeMs(leg, fractions[index]), now);
-    const { snapshot } = reading;
+    const [sample] = toSamples([reading], settings);
     return {
       ...reading,
       role: getRouteRole(index, stops.length),
-      forecast: stop.forecast,
-      hazards: snapshot ? detectHazards(snapshot) : [],
-      recommendation: snapshot ? recommendGear({ snapshot, gearItems, settings }) : null,
+      timeZone: forecast?.timeZone ?? null,
+      ...(sample && describeSample(sample, { forecast, gearItems, settings })),
     };
   });
 }

@@ -16,6 +16,7 @@ function listDataProblems(readings) {
 /**
  * Plans the whole ride over `stops`, each `{ location, forecast, status }`.
  * `weather` and `outfit` cover the readings that have data, and are null if none does.
+ * `outfit` is also null if `gearItems` is empty.
  */
 export function planRide({ stops, gearItems, settings, now }) {
   const readings = readRide({ stops, settings, now });
@@ -27,6 +28,6 @@ export function planRide({ stops, gearItems, settings, now }) {
     isComplete: samples.length === readings.length,
     dataProblems: listDataProblems(readings),
     weather: hasSamples ? summarizeWeather(samples) : null,
-    outfit: hasSamples ? planOutfit(samples, gearItems) : null,
+    outfit: hasSamples && gearItems.length > 0 ? planOutfit(samples, gearItems) : null,
   };
 }

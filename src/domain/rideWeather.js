@@ -16,11 +16,14 @@ function listHazards(samples) {
   });
 }
 
-/** Returns `{ type, sample }` for the worst sample: a severe hazard, rain, then temperature. */
+/**
+ * Returns `{ type, sample, effectiveC }`. The worst sample is the one with a severe hazard, then
+ * with rain, then with the least comfortable temperature. `effectiveC` is what to dress for.
+ */
 function getVerdict(samples, hazards) {
   const severeHazard = hazards.find(({ type }) => SEVERE_HAZARD_TYPES.includes(type));
   if (severeHazard) {
-    return severeHazard;
+    return { ...severeHazard, effectiveC: severeHazard.sample.effectiveC };
   }
   const coldestSample = findColdestSample(samples);
   const extremeSample = findMaxBy([coldestSample, findWarmestSample(samples)], sample =>

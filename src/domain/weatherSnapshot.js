@@ -30,13 +30,14 @@ function findHourFrom({ hours }, startMs) {
   return hour && hour.timeMs < startMs + HOUR_MS ? hour : null;
 }
 
-function findNearestHour(forecast, timeMs) {
+/** Returns the entry within half an hour of `timeMs`, or null. */
+export function findNearestHour(forecast, timeMs) {
   // The extra millisecond resolves a tie to the later hour.
   return findHourFrom(forecast, timeMs - HOUR_MS / 2 + 1);
 }
 
 /** Returns the conditions at `timeMs` from the hourly entries, or null if they have no data. */
-export function getHourlyConditions(forecast, timeMs) {
+function getHourlyConditions(forecast, timeMs) {
   const nearestHour = findNearestHour(forecast, timeMs);
   // Precipitation, gusts and the weather code describe the hour that ends at their timestamp.
   const enclosingHour = findHourFrom(forecast, timeMs);

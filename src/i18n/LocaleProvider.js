@@ -23,6 +23,8 @@ export function LocaleProvider({ children }) {
     () => ({
       ...createNumberFormatters({ ...deviceLocale, tempUnit, windUnit, t: i18n.t }),
       ...createDateFormatters(deviceLocale),
+      // Hermes has no Intl.ListFormat.
+      formatList: labels => labels.join(i18n.t('common.listSeparator')),
     }),
     [deviceLocale, tempUnit, windUnit, i18n],
   );

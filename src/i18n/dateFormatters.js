@@ -48,8 +48,6 @@ export function createDateFormatters({ formatLocale, uses24HourClock }) {
     formatTime,
     formatDayTime,
     formatForeignTime,
-    formatHour: instant =>
-      formatInstant(instant, uses24HourClock ? timeOptions : { hour: 'numeric', hourCycle: 'h12' }),
     formatWeekday: instant => formatInstant(instant, { weekday: 'short' }),
     formatDay: instant =>
       formatInstant(instant, { weekday: 'long', month: 'long', day: 'numeric' }),

@@ -4,7 +4,6 @@ const sharedColors = {
   onAccent: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.05)',
-  sun: '#FBBF24',
 };
 
 export const lightColors = {
@@ -30,6 +29,7 @@ export const lightColors = {
   danger: '#B91C1C',
   dangerSurface: '#FDECEC',
   success: '#15803D',
+  sun: '#D97706',
   heroBorder: '#191B20',
 };
 
@@ -56,6 +56,7 @@ export const darkColors = {
   danger: '#FCA5A5',
   dangerSurface: '#3B1D1D',
   success: '#34D399',
+  sun: '#FBBF24',
   heroBorder: '#30333B',
 };
 

@@ -1,10 +1,82 @@
-import { Screen } from '../components/Screen';
-import { StackHeader } from '../components/StackHeader';
+import { useEffect, useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-export function GearEditorScreen() {
+import { Screen } from '../components/Screen';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { StackHeader } from '../components/StackHeader';
+import { selectGearItemById, selectIsGearLimitReached } from '../data/gearSlice';
+import { deleteGearItem } from '../data/gearThunks';
+import { selectTempUnit } from '../data/settingsSlice';
+import { DeleteButton } from './GearEditor/DeleteButton';
+import { EditorFooter } from './GearEditor/EditorFooter';
+import { FormExitGuard } from './GearEditor/FormExitGuard';
+import { GearFields } from './GearEditor/GearFields';
+import { useGearForm } from './GearEditor/useGearForm';
+
+// The editor and the deleted item's detail screen.
+const SCREEN_COUNT_CLOSED_BY_DELETE = 2;
+
+/** Edits the item of the route's `gearId`. Without one it adds items, starting in `category`. */
+export function GearEditorScreen({ navigation, route }) {
+  const { gearId, category } = route.params ?? {};
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const storedItem = useSelector(state => selectGearItemById(state, gearId));
+  const isLimitReached = useSelector(selectIsGearLimitReached);
+  const tempUnit = useSelector(selectTempUnit);
+  const { form, lastSave, submitForm, resetForm } = useGearForm({ storedItem, category, tempUnit });
+  const scrollViewRef = useRef(null);
+  const [isFinished, setIsFinished] = useState(false);
+
+  const isNew = gearId === undefined;
+  const isDeleted = !isNew && storedItem === undefined;
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.pop(SCREEN_COUNT_CLOSED_BY_DELETE);
+    }
+  }, [isDeleted, navigation]);
+
+  function closeEditor() {
+    setIsFinished(true);
+  }
+
+  function startNextItem() {
+    Keyboard.dismiss();
+    resetForm();
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
-    <Screen>
-      <StackHeader />
-    </Screen>
+    <FormProvider {...form}>
+      <Screen
+        footer={
+          <EditorFooter
+            isNew={isNew}
+            isFinished={isFinished}
+            isLimitReached={isLimitReached}
+            lastSave={lastSave}
+            onSave={() => submitForm(closeEditor)}
+            onSaveAndAdd={() => submitForm(startNextItem)}
+            onDone={closeEditor}
+          />
+        }
+      >
+        <StackHeader title={t(isNew ? 'gearEditor.newTitle' : 'gear.edit')} />
+        <ScreenScrollView ref={scrollViewRef}>
+          <GearFields tempUnit={tempUnit} />
+          {storedItem ? (
+            <DeleteButton
+              name={storedItem.name}
+              onDelete={() => dispatch(deleteGearItem(storedItem))}
+            />
+          ) : null}
+        </ScreenScrollView>
+        {isDeleted ? null : <FormExitGuard isFinished={isFinished} />}
+      </Screen>
+    </FormProvider>
   );
 }

@@ -1,0 +1,58 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
+import { Touchable } from '../../components/Touchable';
+import { GEAR_CATEGORIES } from '../../domain/gear';
+import { createThemedStyles } from '../../theme';
+import { FieldGroup } from './FieldGroup';
+
+export function CategoryField() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { field } = useController({ name: 'category' });
+
+  return (
+    <FieldGroup label={t('gearEditor.category')}>
+      <View role="radiogroup" aria-label={t('gearEditor.category')} style={styles.grid}>
+        {GEAR_CATEGORIES.map(category => {
+          const isSelected = category === field.value;
+          const color = isSelected ? 'onSelected' : 'text';
+          return (
+            <Touchable
+              key={category}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => field.onChange(category)}
+              style={styles.cell}
+            >
+              <View style={[styles.tile, isSelected && styles.selectedTile]}>
+                <Icon icon={CATEGORY_ICONS[category]} color={color} size={32} />
+                <AppText variant="label" color={color}>
+                  {t(`category.${category}`)}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldGroup>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs / 2 },
+  // Four cells to a row. A long or enlarged label widens its cell instead of breaking mid-word.
+  cell: { minWidth: '25%', padding: spacing.xs / 2 },
+  tile: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
+  selectedTile: { backgroundColor: colors.selected },
+}));

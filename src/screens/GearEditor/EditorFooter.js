@@ -1,0 +1,75 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { GearLimitNotice } from '../../components/GearLimitNotice';
+import { Notice } from '../../components/Notice';
+import { createThemedStyles } from '../../theme';
+
+const MIN_ADD_BUTTON_WIDTH = 150;
+
+/** The save buttons, below the result of the last save. */
+export function EditorFooter({
+  isNew,
+  isFinished,
+  isLimitReached,
+  lastSave,
+  onSave,
+  onSaveAndAdd,
+  onDone,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isDirty, isSubmitting } = useFormState();
+
+  // The buttons stay busy while the screen closes, so that a late press saves nothing.
+  const isBusy = isSubmitting || isFinished;
+  const isBlockedByLimit = isNew && isLimitReached && !isBusy;
+  const isBlankAfterSave = lastSave !== null && isNew && !isDirty;
+
+  return (
+    <>
+      {lastSave?.status === 'photoImportFailed' ? (
+        <Notice tone="danger" message={t('gearPhoto.importFailed')} />
+      ) : null}
+      {isBlankAfterSave && lastSave.status === 'saved' ? (
+        <Notice
+          tone="accent"
+          icon={CircleCheckIcon}
+          message={t('gearEditor.saved', { name: lastSave.name })}
+        />
+      ) : null}
+      {isBlockedByLimit ? <GearLimitNotice /> : null}
+      <View style={styles.buttons}>
+        {isNew ? (
+          <Button
+            label={t('gearEditor.saveAndAddAnother')}
+            variant="card"
+            disabled={isBusy || isBlockedByLimit || isBlankAfterSave}
+            onPress={onSaveAndAdd}
+            style={styles.addButton}
+          />
+        ) : null}
+        {isBlankAfterSave ? (
+          <Button label={t('common.done')} onPress={onDone} style={styles.mainButton} />
+        ) : (
+          <Button
+            label={t('common.save')}
+            isBusy={isBusy}
+            disabled={isBlockedByLimit}
+            onPress={onSave}
+            style={styles.mainButton}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  addButton: { flexGrow: 3, flexBasis: MIN_ADD_BUTTON_WIDTH, paddingHorizontal: spacing.md },
+  mainButton: { flexGrow: 1 },
+}));

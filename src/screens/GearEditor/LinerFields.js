@@ -1,0 +1,68 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Switch, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { LINER_EXTENSION_RANGE_C, MAX_GEAR_NAME_LENGTH } from '../../domain/gear';
+import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles, useTheme } from '../../theme';
+import { DegreesField } from './DegreesField';
+import { FormTextField } from './FormTextField';
+
+export function LinerFields() {
+  const { t } = useTranslation();
+  const { formatTemperatureDelta, temperatureSymbol } = useFormatters();
+  const { colors, spacing } = useTheme();
+  const styles = useStyles();
+  const { setFocus } = useFormContext();
+  const { field } = useController({ name: 'hasLiner' });
+
+  return (
+    <Card>
+      <View style={styles.switchRow}>
+        <AppText variant="bodyStrong" style={styles.switchLabel}>
+          {t('gearEditor.hasLiner')}
+        </AppText>
+        <Switch
+          aria-label={t('gearEditor.hasLiner')}
+          value={field.value}
+          onValueChange={field.onChange}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+          thumbColor={colors.onAccent}
+          hitSlop={spacing.md}
+        />
+      </View>
+      {field.value ? (
+        <>
+          <FormTextField
+            name="linerName"
+            label={t('gearEditor.linerName')}
+            characterLimit={MAX_GEAR_NAME_LENGTH}
+            variant="inset"
+            onNext={() => setFocus('linerExtension')}
+          />
+          <DegreesField
+            name="linerExtension"
+            label={t('gearEditor.linerExtension', { unit: temperatureSymbol })}
+            limitsC={LINER_EXTENSION_RANGE_C}
+            formatLimit={formatTemperatureDelta}
+            variant="inset"
+            onNext={() => setFocus('notes')}
+          />
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  switchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+  },
+  switchLabel: { flex: 1 },
+}));

@@ -1,0 +1,55 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { getPresetFormValues } from '../../domain/gearForm';
+import { GEAR_PRESETS } from '../../domain/gearPresets';
+import { createThemedStyles } from '../../theme';
+import { FieldGroup } from './FieldGroup';
+
+export function PresetField({ tempUnit }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { getValues, setValue, trigger } = useFormContext();
+  const [category, presetId] = useWatch({ name: ['category', 'presetId'] });
+
+  function handleSelect(preset) {
+    const { name, linerName } = getValues();
+    const values = getPresetFormValues(preset, tempUnit);
+    const isPreviousPresetName = presetId !== null && name === t(`gearPresets.${presetId}.name`);
+    if (name.trim() === '' || isPreviousPresetName) {
+      values.name = t(`gearPresets.${preset.id}.name`);
+    }
+    if (values.hasLiner && linerName.trim() === '') {
+      values.linerName = t('gearEditor.presetLinerName');
+    }
+    for (const [fieldName, value] of Object.entries(values)) {
+      setValue(fieldName, value, { shouldDirty: true });
+    }
+    trigger(Object.keys(values));
+  }
+
+  return (
+    <FieldGroup label={t('gearEditor.presets')}>
+      <View role="radiogroup" aria-label={t('gearEditor.presets')} style={styles.chips}>
+        {GEAR_PRESETS[category].map(preset => (
+          <Chip
+            key={preset.id}
+            label={t(`gearPresets.${preset.id}.label`)}
+            isSelected={preset.id === presetId}
+            onPress={() => handleSelect(preset)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="secondaryText">
+        {t('gearEditor.presetsHint')}
+      </AppText>
+    </FieldGroup>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

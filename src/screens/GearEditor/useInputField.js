@@ -1,0 +1,24 @@
+import { useController } from 'react-hook-form';
+
+/**
+ * Connects a text input to the form value `name`. `onChange` runs after each edit. If `onNext` is
+ * given, the return key calls it and leaves the keyboard open.
+ */
+export function useInputField({ name, onChange, onNext }) {
+  const { field, fieldState } = useController({ name, rules: { onChange } });
+
+  const returnKeyProps = onNext
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }
+    : {};
+
+  return {
+    errorCode: fieldState.error?.message,
+    inputProps: {
+      ref: field.ref,
+      value: field.value,
+      onChangeText: field.onChange,
+      onBlur: field.onBlur,
+      ...returnKeyProps,
+    },
+  };
+}

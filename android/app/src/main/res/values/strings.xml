@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Gearcast</string>
+    <string name="app_name" translatable="false">Gearcast</string>
 </resources>

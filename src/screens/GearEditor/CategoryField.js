@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
+import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { GEAR_CATEGORIES } from '../../domain/gear';
 import { createThemedStyles } from '../../theme';
-import { FieldGroup } from './FieldGroup';
 
 export function CategoryField() {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function CategoryField() {
   const { field } = useController({ name: 'category' });
 
   return (
-    <FieldGroup label={t('gearEditor.category')}>
+    <Section title={t('gearEditor.category')}>
       <View role="radiogroup" aria-label={t('gearEditor.category')} style={styles.grid}>
         {GEAR_CATEGORIES.map(category => {
           const isSelected = category === field.value;
@@ -39,7 +39,7 @@ export function CategoryField() {
           );
         })}
       </View>
-    </FieldGroup>
+    </Section>
   );
 }
 

@@ -52,7 +52,7 @@ export function GearFields({ tempUnit }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  fields: { gap: spacing.lg, paddingBottom: spacing.xs },
+  fields: { gap: spacing.md, paddingBottom: spacing.xs },
   nameRow: { flexDirection: 'row', gap: spacing.md },
   name: { flex: 1 },
 }));

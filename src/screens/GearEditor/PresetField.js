@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { Section } from '../../components/Section';
 import { getPresetFormValues } from '../../domain/gearForm';
 import { GEAR_PRESETS } from '../../domain/gearPresets';
 import { createThemedStyles } from '../../theme';
-import { FieldGroup } from './FieldGroup';
 
 export function PresetField({ tempUnit }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function PresetField({ tempUnit }) {
   }
 
   return (
-    <FieldGroup label={t('gearEditor.presets')}>
+    <Section title={t('gearEditor.presets')}>
       <View role="radiogroup" aria-label={t('gearEditor.presets')} style={styles.chips}>
         {GEAR_PRESETS[category].map(preset => (
           <Chip
@@ -46,7 +46,7 @@ export function PresetField({ tempUnit }) {
       <AppText variant="caption" color="secondaryText">
         {t('gearEditor.presetsHint')}
       </AppText>
-    </FieldGroup>
+    </Section>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { FieldGroup } from './FieldGroup';
 
 /** `name` is `wind` or `water`. */
 export function ProtectionField({ name, levels }) {
@@ -13,13 +13,13 @@ export function ProtectionField({ name, levels }) {
   const options = levels.map(value => ({ value, label: t(`gear.${name}.levels.${value}`) }));
 
   return (
-    <FieldGroup label={label}>
+    <Section title={label}>
       <SegmentedControl
         label={label}
         options={options}
         value={field.value}
         onChange={field.onChange}
       />
-    </FieldGroup>
+    </Section>
   );
 }

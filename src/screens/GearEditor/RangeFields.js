@@ -61,7 +61,7 @@ export function RangeFields() {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  group: { gap: spacing.sm },
+  group: { gap: spacing.sm, paddingTop: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md },
   field: { flex: 1 },
 }));

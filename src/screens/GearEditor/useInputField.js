@@ -17,7 +17,8 @@ export function useInputField({ name, onChange, onNext }) {
       ref: field.ref,
       value: field.value,
       onChangeText: field.onChange,
-      onBlur: field.onBlur,
+      // Leaving an unedited field is not an error, and closing the keyboard after a reset does it.
+      onBlur: fieldState.isDirty ? field.onBlur : undefined,
       ...returnKeyProps,
     },
   };

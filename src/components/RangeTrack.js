@@ -24,6 +24,6 @@ export function RangeTrack({ shellRanges, coveredRanges }) {
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   track: { height: TRACK_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.track },
   bar: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: radii.pill },
-  liner: { backgroundColor: colors.accentMuted },
+  liner: { borderWidth: 1, borderColor: colors.accentText, backgroundColor: colors.accentMuted },
   shell: { backgroundColor: colors.accentText },
 }));

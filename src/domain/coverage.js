@@ -58,13 +58,14 @@ function findWaterproofGaps(itemsByCategory) {
 }
 
 /**
- * Summarizes a wardrobe. `rideRange` is the current ride's `{ minC, maxC }`, or null.
+ * Summarizes a wardrobe. `ridingSpan` is the current ride's `{ coldestC, warmestC }`, or null.
  *
  * `categories` holds each category's merged ranges. `outfitRange` is the widest range that every
  * essential category covers, or null. `gaps` concern essential categories only, because the other
  * layers are optional; those that affect the ride come first.
  */
-export function getCoverage(gearItems, rideRange) {
+export function getCoverage(gearItems, ridingSpan) {
+  const rideRange = ridingSpan && { minC: ridingSpan.coldestC, maxC: ridingSpan.warmestC };
   const itemsByCategory = groupGearByCategory(gearItems);
   const categories = GEAR_CATEGORIES.map(category => ({
     category,

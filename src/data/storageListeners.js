@@ -1,4 +1,5 @@
 import {
+  loadSucceeded,
   quarantineAcknowledged,
   saveRiderData,
   selectLoadStatus,
@@ -11,7 +12,7 @@ function createChangePredicate(selectValue) {
     selectLoadStatus(state) === 'ready' && selectValue(state) !== selectValue(previousState);
 }
 
-/** Writes each change to storage, once the stored data has been loaded. */
+/** Once the stored data has loaded, writes each change and deletes the last shared backup. */
 export function addStorageListeners(startListening) {
   startListening({
     predicate: createChangePredicate(selectRiderData),
@@ -28,5 +29,10 @@ export function addStorageListeners(startListening) {
     effect: (_, { getState, extra: { repository } }) =>
       // The cache is disposable, so a failed write is not reported.
       repository.writeForecasts(selectForecasts(getState())).catch(() => {}),
+  });
+
+  startListening({
+    actionCreator: loadSucceeded,
+    effect: (_, { extra: { fileTransfer } }) => fileTransfer.deleteOutgoingFile(),
   });
 }

@@ -1,0 +1,64 @@
+import { useCallback } from 'react';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { createThemedStyles } from '../../theme';
+import { ItemRow } from './ItemRow';
+
+// Measured in viewport heights. The default, 21, would mount over 100 rows on opening.
+const WINDOW_SIZE = 5;
+// Above both platforms' scroll thresholds, so the drag gesture does not capture a scroll.
+const DRAG_ACTIVATION_DISTANCE = 12;
+
+function getItemKey(item) {
+  return item.id;
+}
+
+/** The virtualized rows. The three callbacks must be stable, or a tap renders every row. */
+export function ItemList({ items, onToggle, onOpenOptions, onMove, ...listProps }) {
+  const styles = useStyles();
+
+  const rowCount = items.length;
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }) => (
+      <ItemRow
+        item={item}
+        rowCount={rowCount}
+        isDragged={isActive}
+        onToggle={onToggle}
+        onOpenOptions={onOpenOptions}
+        onDragStart={drag}
+        onMove={onMove}
+      />
+    ),
+    [rowCount, onToggle, onOpenOptions, onMove],
+  );
+
+  function handleDragEnd({ from, to }) {
+    if (from !== to) {
+      onMove({ fromIndex: from, toIndex: to });
+    }
+  }
+
+  return (
+    <DraggableFlatList
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      // Makes FlatList memoize its cell renderer.
+      strictMode
+      windowSize={WINDOW_SIZE}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragEnd={handleDragEnd}
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.container}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg },
+}));

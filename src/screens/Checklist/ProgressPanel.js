@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { HeroPanel } from '../../components/HeroPanel';
+import { createThemedStyles } from '../../theme';
+import { ProgressRing } from './ProgressRing';
+
+/** `progress` is the result of `getChecklistProgress` for a list with at least one item. */
+export function ProgressPanel({ progress: { checkedCount, totalCount, stage } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  const isComplete = stage === 'complete';
+
+  return (
+    <HeroPanel style={styles.panel}>
+      <ProgressRing checkedCount={checkedCount} totalCount={totalCount} />
+      <View accessible style={styles.texts}>
+        <AppText variant="title" color={isComplete ? 'success' : 'text'}>
+          {t(`checklist.progress.${stage}`)}
+        </AppText>
+        <AppText color="secondaryText">
+          {isComplete
+            ? t('checklist.progress.noneRemaining')
+            : t('checklist.progress.remaining', { count: totalCount - checkedCount })}
+        </AppText>
+      </View>
+    </HeroPanel>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, marginBottom: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
+}));

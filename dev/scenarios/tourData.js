@@ -12,12 +12,12 @@ const LOCATION_ROWS = [
 
 // Name, category, minC, maxC, wind, water, linerExtendC, notes.
 const GEAR_ROWS = [
-  ['Touring jacket', 'jacket', 2, 20, 'full', 'resistant', 10, 'Open the chest vents above 14 °C.'],
+  ['Touring jacket', 'jacket', 4, 22, 'full', 'resistant', 12, 'Open the chest vents above 14 °C.'],
   ['Leather jacket', 'jacket', 10, 24, 'full', 'none'],
   ['Summer mesh', 'jacket', 18, 38, 'none', 'none'],
   ['Textile pants', 'pants', -8, 20, 'full', 'resistant'],
   ['Riding jeans', 'pants', 10, 34, 'partial', 'none'],
-  ['Winter gloves', 'gloves', -10, 12, 'full', 'waterproof'],
+  ['Winter gloves', 'gloves', -10, 14, 'full', 'waterproof'],
   ['Short leather', 'gloves', 11, 32, 'partial', 'none'],
   ['Merino top', 'base', -12, 20, 'none', 'none'],
   ['Cooling shirt', 'base', 18, 42, 'none', 'none'],

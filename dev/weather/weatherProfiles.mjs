@@ -22,7 +22,7 @@ function modelAlpinePass({ latitude, localHour }) {
   const altitudeFactor = calculateBellCurve(latitude, 47, 0.18);
   const showerFactor = calculateBellCurve(localHour, 9.3, 2.2);
   return {
-    meanTempC: 15.5 + 3 * Math.tanh((47 - latitude) * 2) - 10 * altitudeFactor,
+    meanTempC: 14.4 + 3.5 * Math.tanh((47 - latitude) * 2) - 8.8 * altitudeFactor,
     wetness: 0.05 + showerFactor * (0.15 + 0.55 * altitudeFactor),
     windKmh: 8 + altitudeFactor * (8 + 14 * showerFactor),
   };

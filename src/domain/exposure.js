@@ -20,7 +20,7 @@ function calculateEffectiveC({ tempC, feelsLikeC, windKmh }, { mode, highwaySpee
     : feelsLikeC - HIGHWAY_COOLING_C;
 }
 
-export function isRainy({ precipMm, precipProbPct }, { rainThresholdPct }) {
+function isRainy({ precipMm, precipProbPct }, { rainThresholdPct }) {
   const isProbable = precipProbPct !== null && precipProbPct >= rainThresholdPct;
   return isProbable || precipMm >= RAINY_PRECIP_MM;
 }

@@ -60,7 +60,7 @@ function listShortfalls({ item, wornSamples }) {
   });
 }
 
-/** Returns the `{ type, item }` action that leads to the sample at `index`, or null. */
+/** Returns the `{ type, item, useLiner }` action that leads to the sample at `index`, or null. */
 function getAction(assignment, samples, index) {
   const previousItem = assignment[index - 1];
   const item = assignment[index];
@@ -69,7 +69,7 @@ function getAction(assignment, samples, index) {
   }
   const useLiner = needsLiner(item, samples[index].effectiveC);
   if (item !== previousItem) {
-    return { type: useLiner ? 'putOnWithLiner' : 'putOn', item };
+    return { type: previousItem === null ? 'putOn' : 'switchTo', item, useLiner };
   }
   const hasLinerChanged = useLiner !== needsLiner(item, samples[index - 1].effectiveC);
   return hasLinerChanged ? { type: useLiner ? 'addLiner' : 'removeLiner', item } : null;

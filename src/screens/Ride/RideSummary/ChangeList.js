@@ -17,9 +17,12 @@ export function ChangeList({ changes, departureMs }) {
           time: formatDayTime(timeMs, departureMs),
         })}
       </AppText>
-      {actions.map(({ type, item }) => (
+      {actions.map(({ type, item, useLiner }) => (
         <AppText key={item.id} variant="caption" color="secondaryText">
-          {t(`summary.action.${type}`, { name: item.name })}
+          {t(`summary.action.${type}`, {
+            context: useLiner ? 'liner' : undefined,
+            name: item.name,
+          })}
         </AppText>
       ))}
     </SummaryLine>

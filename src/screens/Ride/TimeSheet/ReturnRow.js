@@ -4,18 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { createThemedStyles } from '../../../theme';
 import { ClockTimePicker } from './ClockTimePicker';
 import { OptionalRow } from './OptionalRow';
 import { WeekStrip } from './WeekStrip';
 
 function ReturnTimeEditor({ value, now, onChange }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   // Android's picker is a dialog. The day stays editable after it closes.
   const [isPickerOpen, setIsPickerOpen] = useState(true);
 
   return (
     <>
-      <WeekStrip label={t('timeSheet.returnDay')} value={value} now={now} onChange={onChange} />
+      <WeekStrip
+        label={t('timeSheet.returnDay')}
+        value={value}
+        now={now}
+        onChange={onChange}
+        style={styles.weekStrip}
+      />
       {isPickerOpen ? (
         <ClockTimePicker value={value} onChange={onChange} onClose={() => setIsPickerOpen(false)} />
       ) : (
@@ -48,3 +56,7 @@ export function ReturnRow({ value, now, onChange, ...rowProps }) {
     </OptionalRow>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  weekStrip: { marginHorizontal: -spacing.lg },
+}));

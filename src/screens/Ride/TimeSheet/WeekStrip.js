@@ -10,7 +10,7 @@ import { createThemedStyles } from '../../../theme';
 import { combineDayAndTime } from './localTimes';
 
 /** Moves the instant `value` to another day and keeps its clock time. */
-export function WeekStrip({ label, value, now, onChange }) {
+export function WeekStrip({ label, value, now, onChange, style }) {
   const { formatDay, formatNumber, formatWeekday } = useFormatters();
   const styles = useStyles();
 
@@ -22,6 +22,7 @@ export function WeekStrip({ label, value, now, onChange }) {
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
+      style={style}
       contentContainerStyle={styles.strip}
     >
       {days.map(day => {

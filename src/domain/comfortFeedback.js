@@ -10,7 +10,9 @@ const SHIFTED_RANGE_WIDTH_C = 5;
 
 /** Applies `round` in `tempUnit`, so that the rider sees a whole number. */
 function roundToWholeDegree(tempC, round, tempUnit) {
-  return convertToCelsius(round(roundTo(convertFromCelsius(tempC, tempUnit), 1)), tempUnit);
+  // `roundTo` removes floating-point error, which `round` would turn into a whole degree.
+  const degrees = roundTo(convertFromCelsius(tempC, tempUnit), 2);
+  return convertToCelsius(round(degrees), tempUnit);
 }
 
 function clampToGearRange(tempC) {

@@ -5,8 +5,6 @@ import {
 } from '../../src/domain/gear';
 import { createTourData } from './tourData';
 
-const LONG_NAME_SUFFIX = ' Großglockner-Hochalpenstraße Sonderedition 2027 (generalüberholt)';
-
 /** The Park–Miller generator. The result returns an integer from 0 to `limit - 1`. */
 function createRandomGenerator(seed) {
   let state = seed;
@@ -42,17 +40,4 @@ export function createGeneratedData(itemCount, seed = 1) {
     checked: false,
   }));
   return { ...tourData, gear, checklist };
-}
-
-/** The tour with every name 60 characters long. */
-export function createLongNameData() {
-  const { locations, gear, checklist, settings } = createTourData();
-  const extendName = name => (name + LONG_NAME_SUFFIX).slice(0, 60);
-
-  return {
-    locations: locations.map(location => ({ ...location, name: extendName(location.name) })),
-    gear: gear.map(item => ({ ...item, name: extendName(item.name) })),
-    checklist: checklist.map(item => ({ ...item, text: extendName(item.text) })),
-    settings,
-  };
 }

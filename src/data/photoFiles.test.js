@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildGearItem } from '../../test/builders';
 import { createFakePhotoStore } from '../../test/fakes/createFakePhotoStore';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
-import { renderApp } from '../../test/renderApp';
+import { openTab, pressButton, relaunchApp, renderApp } from '../../test/renderApp';
 
 function createServicesWithOrphan() {
   return {
@@ -15,6 +15,23 @@ function createServicesWithOrphan() {
 test('a launch deletes the photos that no item uses', async () => {
   const { photoStore } = await renderApp(createServicesWithOrphan());
 
+  expect(photoStore.files).toEqual({ 'used.jpg': 'AAAA' });
+});
+
+test('an interruption between the photo copy and the save leaves the old photo', async () => {
+  const { photoStore, storage } = await renderApp(createServicesWithOrphan());
+  storage.setMany.mockReturnValueOnce(new Promise(() => {}));
+  await openTab('Gear');
+  await pressButton(/^Touring jacket/);
+  await pressButton('Edit gear');
+  await pressButton('Change photo');
+  await pressButton('Choose from library');
+  await pressButton('Save');
+  expect(Object.keys(photoStore.files)).toEqual(['used.jpg', 'photo-1.jpg']);
+
+  await relaunchApp({ photoStore, storage });
+
+  expect(storage.readStoredValue('gear')).toMatchObject([{ photoFileName: 'used.jpg' }]);
   expect(photoStore.files).toEqual({ 'used.jpg': 'AAAA' });
 });
 

@@ -22,8 +22,7 @@ export function BackupScreen() {
   const riderData = useSelector(selectRiderData);
   const quarantine = useSelector(selectQuarantine);
   const scrollViewRef = useRef(null);
-  const { flow, isBusy, createBackup, startRestore, confirmRestore, cancelRestore } =
-    useBackupFlow();
+  const { flow, createBackup, startRestore, confirmRestore, cancelRestore } = useBackupFlow();
 
   // An edit on another screen would change the data that a backup or a restore is writing.
   const isWriting = flow.step === 'creating' || flow.step === 'restoring';

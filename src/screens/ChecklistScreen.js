@@ -72,9 +72,10 @@ export function ChecklistScreen() {
         <>
           {deletedItem ? (
             <Notice
+              key={deletedItem.id}
               tone="accent"
               icon={TrashIcon}
-              message={t('checklist.deleted', { text: deletedItem.text })}
+              message={t('checklist.deleted')}
               action={{ label: t('checklist.undo'), onPress: undoDelete }}
               onDismiss={dismissUndo}
             />

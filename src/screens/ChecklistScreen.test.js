@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { InteractionManager } from 'react-native';
 
 import { buildChecklist } from '../../test/builders';
 import {
@@ -10,12 +9,6 @@ import {
   relaunchApp,
   renderApp,
 } from '../../test/renderApp';
-
-// The draggable list calls InteractionManager, which warns of its deprecation on first access.
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  InteractionManager.runAfterInteractions(() => {});
-});
 
 async function openChecklist(texts = ['Tires', 'Chain', 'Fuel']) {
   const services = await renderApp({ storedData: { checklist: buildChecklist(...texts) } });

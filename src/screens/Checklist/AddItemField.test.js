@@ -1,14 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { InteractionManager } from 'react-native';
 
 import { buildChecklist } from '../../../test/builders';
 import { advanceTime, fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
-
-// The draggable list calls InteractionManager, which warns of its deprecation on first access.
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  InteractionManager.runAfterInteractions(() => {});
-});
 
 async function openChecklist(itemCount = 0) {
   const texts = Array.from({ length: itemCount }, (_, index) => `Item ${index}`);

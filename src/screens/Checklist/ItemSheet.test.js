@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { InteractionManager } from 'react-native';
 
 import { buildChecklist } from '../../../test/builders';
 import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../test/renderApp';
-
-// The draggable list calls InteractionManager, which warns of its deprecation on first access.
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  InteractionManager.runAfterInteractions(() => {});
-});
 
 /** Opens the options of "Chain", the checked second item of three. */
 async function openItemSheet() {

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { HeroPanel } from '../../components/HeroPanel';
 import { createThemedStyles } from '../../theme';
 import { ProgressRing } from './ProgressRing';
+
+// At the default font scale. With less width, the texts wrap below the ring.
+const MIN_TEXT_WIDTH = 120;
 
 /** `progress` is the result of `getChecklistProgress` for a list with at least one item. */
 export function ProgressPanel({ progress: { checkedCount, totalCount, stage } }) {
@@ -12,11 +15,12 @@ export function ProgressPanel({ progress: { checkedCount, totalCount, stage } })
   const styles = useStyles();
 
   const isComplete = stage === 'complete';
+  const flexBasis = MIN_TEXT_WIDTH * PixelRatio.getFontScale();
 
   return (
     <HeroPanel style={styles.panel}>
       <ProgressRing checkedCount={checkedCount} totalCount={totalCount} />
-      <View accessible style={styles.texts}>
+      <View accessible style={[styles.texts, { flexBasis }]}>
         <AppText variant="title" color={isComplete ? 'success' : 'text'}>
           {t(`checklist.progress.${stage}`)}
         </AppText>
@@ -31,6 +35,12 @@ export function ProgressPanel({ progress: { checkedCount, totalCount, stage } })
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, marginBottom: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xl,
+    marginBottom: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 }));

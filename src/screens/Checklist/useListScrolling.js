@@ -2,8 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 
 /**
- * Scrolls the list that receives `listProps` to its top on a tab press, and to the row at
- * `index` once `scrollToNewRow(index)` is followed by that row's insertion at the end.
+ * Scrolls the list that receives `listProps`: to the top on a tab press, and to an appended row
+ * after `scrollToNewRow(index)`.
  */
 export function useListScrolling() {
   const listRef = useRef(null);
@@ -19,9 +19,9 @@ export function useListScrolling() {
   }
 
   // Rows vary in height, so a long list measures them in batches and grows after each scroll.
-  function handleContentSizeChange() {
+  function handleContentSizeChange(_, contentHeight) {
     if (targetIndexRef.current !== null) {
-      listRef.current.scrollToEnd({ animated: false });
+      listRef.current.scrollToOffset({ offset: contentHeight, animated: false });
     }
   }
 

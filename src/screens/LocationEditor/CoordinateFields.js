@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
@@ -9,8 +10,8 @@ import { isSingleKeystroke } from '../../domain/locationForm';
 import { createThemedStyles } from '../../theme';
 
 const NEXT_FIELD_NAMES = { latitude: 'longitude', longitude: 'name' };
-// Fits "-122.4194" and the sign button at the default font scale. Narrower fields are stacked.
-const MIN_FIELD_WIDTH = 164;
+// Fits two fields with "-122.4194" and a sign button at the default font scale.
+const MIN_ROW_WIDTH = 340;
 
 function getErrorKey({ field, fieldState: { error, isTouched } }) {
   // Text such as "-" is the start of a valid value, so it is an error only after a blur.
@@ -28,9 +29,15 @@ export function CoordinateFields({ form: { control, setFocus }, onChangeTexts })
     useController({ control, name: 'latitude' }),
     useController({ control, name: 'longitude' }),
   ];
+  const [rowWidth, setRowWidth] = useState(Infinity);
 
-  const errorKeys = controllers.map(getErrorKey).filter(Boolean);
-  const flexBasis = MIN_FIELD_WIDTH * PixelRatio.getFontScale();
+  const isStacked = rowWidth < MIN_ROW_WIDTH * PixelRatio.getFontScale();
+  const inputs = controllers.map(controller => {
+    const errorKey = getErrorKey(controller);
+    return { field: controller.field, error: errorKey ? t(errorKey) : null };
+  });
+  // Half a row is too narrow for a message, so fields in one row share the width below it.
+  const rowErrors = isStacked ? [] : inputs.map(input => input.error).filter(Boolean);
 
   function handleChangeText(field, text) {
     // A typed pair is split on blur: "47.1, 1" is already a pair, but more digits may follow.
@@ -47,29 +54,31 @@ export function CoordinateFields({ form: { control, setFocus }, onChangeTexts })
   }
 
   return (
-    <View style={styles.group}>
-      <View style={styles.row}>
-        {controllers.map(controller => {
-          const { field } = controller;
-          return (
-            <SignedNumberField
-              key={field.name}
-              ref={field.ref}
-              label={t(`locationEditor.${field.name}.label`)}
-              value={field.value}
-              isInvalid={getErrorKey(controller) !== null}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onChangeText={text => handleChangeText(field, text)}
-              onBlur={() => handleBlur(field)}
-              onSubmitEditing={() => setFocus(NEXT_FIELD_NAMES[field.name])}
-              style={[styles.field, { flexBasis }]}
-            />
-          );
-        })}
+    <View
+      testID="coordinate-fields"
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+      style={styles.group}
+    >
+      <View style={isStacked ? styles.column : styles.row}>
+        {inputs.map(({ field, error }) => (
+          <SignedNumberField
+            key={field.name}
+            ref={field.ref}
+            label={t(`locationEditor.${field.name}.label`)}
+            value={field.value}
+            error={isStacked ? error : null}
+            isInvalid={error !== null}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onChangeText={text => handleChangeText(field, text)}
+            onBlur={() => handleBlur(field)}
+            onSubmitEditing={() => setFocus(NEXT_FIELD_NAMES[field.name])}
+            style={isStacked ? null : styles.rowField}
+          />
+        ))}
       </View>
-      {errorKeys.map(errorKey => (
-        <FieldError key={errorKey} message={t(errorKey)} />
+      {rowErrors.map(error => (
+        <FieldError key={error} message={error} />
       ))}
     </View>
   );
@@ -77,6 +86,7 @@ export function CoordinateFields({ form: { control, setFocus }, onChangeTexts })
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   group: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexShrink: 1 },
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  rowField: { flex: 1 },
 }));

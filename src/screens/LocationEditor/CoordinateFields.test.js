@@ -52,6 +52,17 @@ describe('errors', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test('a narrow screen shows an error once', async () => {
+    await openEditor();
+    fireEvent(screen.getByTestId('coordinate-fields'), 'layout', {
+      nativeEvent: { layout: { width: 288 } },
+    });
+
+    await fillField('Latitude', '95');
+
+    expect(screen.getAllByText('Latitude must be between −90 and 90.')).toHaveLength(1);
+  });
+
   test('a lone minus sign is no error while the rider types', async () => {
     await openEditor();
 

@@ -99,6 +99,11 @@ function clearUnusedLiner(values) {
   return values.hasLiner ? values : { ...values, linerName: '', linerExtension: '0' };
 }
 
+/** A `minimum` above the limit has its own error, which no `maximum` could correct. */
+function isRangeOrdered({ minimum, maximum }) {
+  return minimum < maximum || minimum > GEAR_RANGE_C.max;
+}
+
 /**
  * Parses form values to an item's fields and `pickedPhotoUri`. Issue messages are the error codes
  * `required`, `tooLong`, `notANumber`, `outOfRange` and `notAboveMinimum`.
@@ -121,10 +126,7 @@ export function createGearFormSchema({ storedItem, tempUnit }) {
 
   return z
     .preprocess(clearUnusedLiner, valuesSchema)
-    .refine(({ minimum, maximum }) => minimum < maximum, {
-      path: ['maximum'],
-      message: 'notAboveMinimum',
-    })
+    .refine(isRangeOrdered, { path: ['maximum'], message: 'notAboveMinimum' })
     .transform(({ minimum, maximum, linerExtension, ...otherFields }) => ({
       ...otherFields,
       minC: minimum,

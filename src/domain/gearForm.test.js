@@ -36,6 +36,10 @@ test('the maximum must be above the minimum', () => {
   expect(getErrorCodes({ minimum: '20' })).toEqual({ maximum: ['notAboveMinimum'] });
 });
 
+test('a minimum above the limit does not mark the maximum as invalid', () => {
+  expect(getErrorCodes({ minimum: '99' })).toEqual({ minimum: ['outOfRange'] });
+});
+
 test('a blank name does not hide a reversed range', () => {
   expect(getErrorCodes({ name: '  ', minimum: '30' })).toEqual({
     name: ['required'],

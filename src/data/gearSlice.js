@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { MAX_GEAR_COUNT } from '../domain/gear';
 import { riderDataLoaded } from './riderDataLoaded';
@@ -35,8 +35,3 @@ export const gearSlice = createSlice({
 export const { gearItemDeleted, gearItemSaved } = gearSlice.actions;
 export const { selectGearItemById, selectGearItems, selectIsGearLimitReached } =
   gearSlice.selectors;
-
-export const selectGearItemsById = createSelector(
-  [selectGearItems],
-  gearItems => new Map(gearItems.map(item => [item.id, item])),
-);

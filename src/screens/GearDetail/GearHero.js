@@ -7,10 +7,14 @@ import { GearImage } from '../../components/GearImage';
 import { HeroPanel } from '../../components/HeroPanel';
 import { createThemedStyles } from '../../theme';
 
+const MAX_LARGE_NAME_LENGTH = 28;
+
 /** The item's large photo or category icon, above its category and name. */
 export function GearHero({ item }) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  const isNameLong = item.name.length > MAX_LARGE_NAME_LENGTH;
 
   return (
     <>
@@ -23,7 +27,7 @@ export function GearHero({ item }) {
       </HeroPanel>
       <View style={styles.titles}>
         <Eyebrow label={t(`category.${item.category}`)} />
-        <AppText role="heading" variant="screenTitle">
+        <AppText role="heading" variant={isNameLong ? 'title' : 'screenTitle'}>
           {item.name}
         </AppText>
       </View>

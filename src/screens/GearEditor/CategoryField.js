@@ -46,7 +46,7 @@ export function CategoryField() {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs / 2 },
   // Four cells to a row. A long or enlarged label widens its cell instead of breaking mid-word.
-  cell: { minWidth: '25%', padding: spacing.xs / 2 },
+  cell: { flexGrow: 1, minWidth: '25%', padding: spacing.xs / 2 },
   tile: {
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

@@ -1,14 +1,18 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { GearLimitNotice } from '../../components/GearLimitNotice';
 import { Notice } from '../../components/Notice';
 import { createThemedStyles } from '../../theme';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-const MIN_ADD_BUTTON_WIDTH = 150;
+const LARGE_FONT_SCALE = 1.5;
+const MIN_ADD_BUTTON_WIDTH = 128;
+// Includes the busy indicator, so that the buttons keep their widths while saving.
+const MIN_MAIN_BUTTON_WIDTH = 112;
 
 /** The save buttons, below the result of the last save. */
 export function EditorFooter({
@@ -23,11 +27,14 @@ export function EditorFooter({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDirty, isSubmitting } = useFormState();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   // The buttons stay busy while the screen closes, so that a late press saves nothing.
   const isBusy = isSubmitting || isFinished;
   const isBlockedByLimit = isNew && isLimitReached && !isBusy;
   const isBlankAfterSave = lastSave !== null && isNew && !isDirty;
+  // The keyboard and two enlarged buttons would leave no room for the focused field.
+  const hasRoomForAddButton = !isKeyboardVisible || PixelRatio.getFontScale() < LARGE_FONT_SCALE;
 
   return (
     <>
@@ -43,7 +50,7 @@ export function EditorFooter({
       ) : null}
       {isBlockedByLimit ? <GearLimitNotice /> : null}
       <View style={styles.buttons}>
-        {isNew ? (
+        {isNew && hasRoomForAddButton ? (
           <Button
             label={t('gearEditor.saveAndAddAnother')}
             variant="card"
@@ -70,6 +77,6 @@ export function EditorFooter({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  addButton: { flexGrow: 3, flexBasis: MIN_ADD_BUTTON_WIDTH, paddingHorizontal: spacing.md },
-  mainButton: { flexGrow: 1 },
+  addButton: { flexGrow: 8, flexBasis: MIN_ADD_BUTTON_WIDTH, paddingHorizontal: spacing.md },
+  mainButton: { flexGrow: 1, minWidth: MIN_MAIN_BUTTON_WIDTH },
 }));

@@ -37,7 +37,7 @@ export function GearFields({ tempUnit }) {
       </View>
       <CategoryField />
       <PresetField tempUnit={tempUnit} />
-      <RangeFields />
+      <RangeFields tempUnit={tempUnit} />
       <ProtectionField name="wind" levels={WIND_PROTECTION_LEVELS} />
       <ProtectionField name="water" levels={WATER_PROTECTION_LEVELS} />
       <LinerFields />

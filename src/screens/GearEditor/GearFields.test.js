@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  pressElement,
   renderApp,
 } from '../../../test/renderApp';
 
@@ -64,6 +65,12 @@ test('the sign button makes a value negative', async () => {
   await pressButton('Switch plus or minus: Minimum, °C');
 
   expect(screen.getByLabelText('Minimum, °C')).toHaveDisplayValue('-8');
+});
+
+test('pressing the label of the liner switch shows the liner fields', async () => {
+  await pressElement(screen.getByText('Has a liner', { includeHiddenElements: true }));
+
+  expect(screen.getByLabelText('Liner name')).toBeOnTheScreen();
 });
 
 test('correcting the minimum clears the error of a reversed range', async () => {

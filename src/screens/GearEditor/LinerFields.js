@@ -4,6 +4,7 @@ import { Switch, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Touchable } from '../../components/Touchable';
 import { LINER_EXTENSION_RANGE_C, MAX_GEAR_NAME_LENGTH } from '../../domain/gear';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -13,7 +14,7 @@ import { FormTextField } from './FormTextField';
 export function LinerFields() {
   const { t } = useTranslation();
   const { formatTemperatureDelta, temperatureSymbol } = useFormatters();
-  const { colors, spacing } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const { setFocus } = useFormContext();
   const { field } = useController({ name: 'hasLiner' });
@@ -21,16 +22,21 @@ export function LinerFields() {
   return (
     <Card>
       <View style={styles.switchRow}>
-        <AppText variant="bodyStrong" style={styles.switchLabel}>
-          {t('gearEditor.hasLiner')}
-        </AppText>
+        {/* The label extends the touch target. A screen reader uses the switch itself. */}
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => field.onChange(!field.value)}
+          style={styles.switchLabel}
+        >
+          <AppText variant="bodyStrong">{t('gearEditor.hasLiner')}</AppText>
+        </Touchable>
         <Switch
           aria-label={t('gearEditor.hasLiner')}
           value={field.value}
           onValueChange={field.onChange}
           trackColor={{ false: colors.outline, true: colors.accent }}
           thumbColor={colors.onAccent}
-          hitSlop={spacing.md}
         />
       </View>
       {field.value ? (
@@ -57,12 +63,11 @@ export function LinerFields() {
 }
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
-  switchRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+  switchRow: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm },
+  switchLabel: {
+    flex: 1,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.sm,
+    paddingEnd: spacing.md,
   },
-  switchLabel: { flex: 1 },
 }));

@@ -1,24 +1,30 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { calculateWindChillC } from '../../domain/exposure';
 import { GEAR_RANGE_C } from '../../domain/gear';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { convertDeltaFromCelsius } from '../../domain/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 import { DegreesField } from './DegreesField';
 
+const MIN_FIELD_WIDTH = 112;
 const TYPICAL_HIGHWAY_COOLING_C = { min: 3, max: 12 };
 const EXAMPLE_AIR_C = 10;
 const EXAMPLE_RIDING_C = calculateWindChillC(EXAMPLE_AIR_C, DEFAULT_SETTINGS.highwaySpeedKmh);
 
-export function RangeFields() {
+export function RangeFields({ tempUnit }) {
   const { t } = useTranslation();
-  const { formatTemperature, formatTemperatureDelta, temperatureSymbol } = useFormatters();
+  const { formatNumber, formatTemperature, temperatureSymbol } = useFormatters();
   const styles = useStyles();
   const { getValues, setFocus, trigger } = useFormContext();
+
+  const formatCooling = deltaC => formatNumber(convertDeltaFromCelsius(deltaC, tempUnit));
+  // With enlarged text the two fields stack.
+  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * PixelRatio.getFontScale() }];
 
   // The error for a minimum above the maximum belongs to the maximum field.
   function handleMinimumChange() {
@@ -37,7 +43,7 @@ export function RangeFields() {
           formatLimit={formatTemperature}
           onChange={handleMinimumChange}
           onNext={() => setFocus('maximum')}
-          style={styles.field}
+          style={fieldStyle}
         />
         <DegreesField
           name="maximum"
@@ -45,13 +51,14 @@ export function RangeFields() {
           limitsC={GEAR_RANGE_C}
           formatLimit={formatTemperature}
           onNext={() => setFocus(getValues('hasLiner') ? 'linerName' : 'notes')}
-          style={styles.field}
+          style={fieldStyle}
         />
       </View>
       <AppText variant="caption" color="secondaryText">
         {t('gearEditor.rangeHint', {
-          minCooling: formatTemperatureDelta(TYPICAL_HIGHWAY_COOLING_C.min),
-          maxCooling: formatTemperatureDelta(TYPICAL_HIGHWAY_COOLING_C.max),
+          minCooling: formatCooling(TYPICAL_HIGHWAY_COOLING_C.min),
+          maxCooling: formatCooling(TYPICAL_HIGHWAY_COOLING_C.max),
+          unit: temperatureSymbol,
           air: formatTemperature(EXAMPLE_AIR_C),
           riding: formatTemperature(EXAMPLE_RIDING_C),
         })}
@@ -62,6 +69,6 @@ export function RangeFields() {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   group: { gap: spacing.sm, paddingTop: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  field: { flexGrow: 1, flexShrink: 1 },
 }));

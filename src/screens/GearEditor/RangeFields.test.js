@@ -72,5 +72,7 @@ test('a preset fills whole degrees in °F', async () => {
 test('the riding temperature is explained with an example in the rider’s unit', async () => {
   await openStoredItem({}, { tempUnit: 'F' });
 
-  expect(screen.getByText(/at highway speed: 50 °F feels like 39 °F/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/5 to 22 °F below the air at highway speed: 50 °F feels like 39 °F/),
+  ).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ export function useInputField({ name, onChange, onNext }) {
       ref: field.ref,
       value: field.value,
       onChangeText: field.onChange,
-      // Leaving an unedited field is not an error, and closing the keyboard after a reset does it.
+      // Only an edited field validates on blur: closing the keyboard also blurs a reset form.
       onBlur: fieldState.isDirty ? field.onBlur : undefined,
       ...returnKeyProps,
     },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openBackupScreen } from '../../test/backupActions';
+import { openBackupScreen } from '../../test/backupScreenDriver';
 import { buildChecklist, buildGearItem, buildRoute, buildSettings, NOW } from '../../test/builders';
 import { createFakePhotoStore } from '../../test/fakes/createFakePhotoStore';
 import { pressButton, relaunchApp } from '../../test/renderApp';

@@ -5,7 +5,7 @@ import {
   openBackupScreen,
   readStoredRiderData,
   restorePickedFile,
-} from '../../test/backupActions';
+} from '../../test/backupScreenDriver';
 import { buildChecklist, buildGearItem, buildRoute, buildSettings } from '../../test/builders';
 import { createFakePhotoStore } from '../../test/fakes/createFakePhotoStore';
 import { pressButton, relaunchApp } from '../../test/renderApp';

@@ -5,7 +5,7 @@ import {
   openBackupScreen,
   readStoredRiderData,
   restorePickedFile,
-} from '../../test/backupActions';
+} from '../../test/backupScreenDriver';
 import {
   buildChecklist,
   buildGearItem,

@@ -1,4 +1,4 @@
-import { buildBackupText } from '../../../test/backupActions';
+import { buildBackupText } from '../../../test/backupScreenDriver';
 import { buildGearItem, buildRoute } from '../../../test/builders';
 import { createFakeFile } from '../../../test/fakes/createFakeFileTransfer';
 import backupV1 from '../../../test/fixtures/backup-v1.json';

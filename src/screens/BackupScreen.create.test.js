@@ -15,6 +15,12 @@ function openWithPhotos(storedData = { gear: [jacket, boots] }) {
   });
 }
 
+test('a fresh install has nothing to back up', async () => {
+  await openBackupScreen();
+
+  expect(screen.getByRole('heading', { name: 'Nothing to back up yet' })).toBeOnTheScreen();
+});
+
 test('the screen counts what a backup will hold', async () => {
   await openWithPhotos({
     gear: [jacket, buildGearItem()],

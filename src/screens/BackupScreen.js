@@ -33,6 +33,9 @@ export function BackupScreen() {
     scrollViewRef.current.scrollTo({ y: 0, animated: false });
   }, [flow.step]);
 
+  const phoneCounts = countBackupContents(riderData);
+  const hasQuarantine = quarantine.length > 0;
+  const isEmpty = !hasQuarantine && Object.values(phoneCounts).every(count => count === 0);
   const hasPickedBackup = flow.backup !== undefined;
 
   const mainButtons = (
@@ -40,6 +43,7 @@ export function BackupScreen() {
       <Button
         label={t('backup.create')}
         icon={ShareIcon}
+        variant={isEmpty ? 'card' : 'primary'}
         isBusy={flow.step === 'creating'}
         disabled={flow.step === 'reading'}
         onPress={createBackup}
@@ -47,7 +51,7 @@ export function BackupScreen() {
       <Button
         label={t('backup.restore')}
         icon={ArchiveRestoreIcon}
-        variant="card"
+        variant={isEmpty ? 'primary' : 'card'}
         isBusy={flow.step === 'reading'}
         disabled={flow.step === 'creating'}
         onPress={startRestore}
@@ -77,13 +81,13 @@ export function BackupScreen() {
       <StackHeader title={t('backup.title')} />
       <ScreenScrollView ref={scrollViewRef}>
         <HeroPanel>
-          <BackupStatus flow={flow} />
+          <BackupStatus flow={flow} isEmpty={isEmpty} />
           <ContentTiles
-            phoneCounts={countBackupContents(riderData)}
+            phoneCounts={phoneCounts}
             fileCounts={hasPickedBackup ? countBackupContents(flow.backup.riderData) : null}
           />
         </HeroPanel>
-        <BackupNotes hasPickedBackup={hasPickedBackup} hasQuarantine={quarantine.length > 0} />
+        <BackupNotes hasPickedBackup={hasPickedBackup} hasQuarantine={hasQuarantine} />
       </ScreenScrollView>
     </Screen>
   );

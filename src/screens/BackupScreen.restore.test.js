@@ -105,7 +105,7 @@ test('declining the restore writes nothing', async () => {
 });
 
 test('cancelling the document picker reports nothing', async () => {
-  const { fileTransfer } = await openBackupScreen();
+  const { fileTransfer } = await openBackupScreen({ storedData: { gear: [oldItem] } });
   fileTransfer.pickFile.mockResolvedValueOnce(null);
 
   await pressButton('Restore from a file');

@@ -16,6 +16,7 @@ import { createThemedStyles, useTheme } from '../../theme';
 import { ProgressBar } from './ProgressBar';
 
 const STEP_SYMBOLS = {
+  empty: { icon: ArchiveRestoreIcon, color: 'accentText' },
   idle: { icon: ArchiveIcon, color: 'accentText' },
   creating: { icon: ArchiveIcon, color: 'accentText' },
   created: { icon: CheckIcon, color: 'success' },
@@ -29,13 +30,14 @@ const STEP_SYMBOLS = {
 };
 
 /** Shows and announces the current step of `flow`, the state of `useBackupFlow`. */
-export function BackupStatus({ flow }) {
+export function BackupStatus({ flow, isEmpty }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
 
-  const { step, progress, backup, errorCode } = flow;
+  const { progress, backup, errorCode } = flow;
+  const step = flow.step === 'idle' && isEmpty ? 'empty' : flow.step;
   const { icon, color } = STEP_SYMBOLS[step];
   const title = t(`backup.steps.${step}.title`);
   const message = t(errorCode ? `backup.errors.${errorCode}` : `backup.steps.${step}.message`, {

@@ -50,7 +50,11 @@ export function Sheet({ title, onClose, isScrollable = true, footer, children })
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.frame, { paddingTop: insets.top }]}
+      >
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}

@@ -28,5 +28,5 @@ export function TopicCard({ icon, title, text, children }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconTile: { padding: spacing.sm, borderRadius: radii.sm, backgroundColor: colors.accentSurface },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

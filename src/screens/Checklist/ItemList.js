@@ -8,6 +8,9 @@ import { ItemRow } from './ItemRow';
 const WINDOW_SIZE = 5;
 // Above both platforms' scroll thresholds, so the drag gesture does not capture a scroll.
 const DRAG_ACTIVATION_DISTANCE = 12;
+// In a scrolled list the library takes one autoscroll step as a drag starts. A step of less than
+// half a row leaves the drop index unchanged.
+const AUTOSCROLL_STEP = 28;
 
 function getItemKey(item) {
   return item.id;
@@ -42,6 +45,7 @@ export function ItemList({ items, onToggle, onOpenOptions, onMove, ...listProps 
 
   return (
     <DraggableFlatList
+      testID="checklist-items"
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}
@@ -49,6 +53,7 @@ export function ItemList({ items, onToggle, onOpenOptions, onMove, ...listProps 
       strictMode
       windowSize={WINDOW_SIZE}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      autoscrollSpeed={AUTOSCROLL_STEP}
       onDragEnd={handleDragEnd}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.container}

@@ -81,6 +81,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     paddingVertical: spacing.md,
   },
   // Both states have one weight, so that checking an item never rewraps its text.
-  text: { flex: 1, fontWeight: '600' },
+  text: { flex: 1, minWidth: 0, fontWeight: '600' },
   checkedText: { textDecorationLine: 'line-through' },
 }));

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../domain/settings';
 
-export const FALLBACK_LANGUAGE = 'en';
+const FALLBACK_LANGUAGE = 'en';
 
 function getLanguageCode(languageTag) {
   return languageTag.split('-')[0].toLowerCase();

@@ -21,6 +21,17 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
+/* Keeps the scroll offset out of `measureLayout`, as on a phone. Dragging depends on that. */
+[data-testid='checklist-items'] {
+  position: static !important;
+  transform: none !important;
+}
+
 /* The body is the phone. Its transform confines sheets, which have a fixed position. */
 body {
   display: flex;

@@ -61,6 +61,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
+    // An older target would rewrite the `light-dark()` colors of the frame.
+    cssTarget: 'chrome123',
     // Like the phone's bundle, the preview is one file.
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes },

@@ -66,6 +66,8 @@ export function createNumberFormatters({ formatLocale, tempUnit, windUnit, t }) 
 
   return {
     temperatureSymbol,
+    // For prefilled fields, which accept only ASCII digits and these two separators.
+    decimalSeparator: formatNumber(0.5, 1).includes(',') ? ',' : '.',
     formatNumber,
     formatDegrees,
     formatTemperatureRange,

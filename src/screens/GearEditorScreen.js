@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { EditorExitGuard } from '../components/EditorExitGuard';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { StackHeader } from '../components/StackHeader';
@@ -12,7 +12,6 @@ import { deleteGearItem } from '../data/gearThunks';
 import { selectTempUnit } from '../data/settingsSlice';
 import { DeleteButton } from './GearEditor/DeleteButton';
 import { EditorFooter } from './GearEditor/EditorFooter';
-import { FormExitGuard } from './GearEditor/FormExitGuard';
 import { GearFields } from './GearEditor/GearFields';
 import { useGearForm } from './GearEditor/useGearForm';
 
@@ -27,7 +26,11 @@ export function GearEditorScreen({ navigation, route }) {
   const storedItem = useSelector(state => selectGearItemById(state, gearId));
   const isLimitReached = useSelector(selectIsGearLimitReached);
   const tempUnit = useSelector(selectTempUnit);
-  const { form, lastSave, submitForm, resetForm } = useGearForm({ storedItem, category, tempUnit });
+  const { form, isSaving, lastSave, saveItem, startNewItem } = useGearForm({
+    storedItem,
+    category,
+    tempUnit,
+  });
   const scrollViewRef = useRef(null);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -44,39 +47,39 @@ export function GearEditorScreen({ navigation, route }) {
     setIsFinished(true);
   }
 
-  function startNextItem() {
+  function showEmptyForm() {
     Keyboard.dismiss();
-    resetForm();
+    startNewItem();
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (
-    <FormProvider {...form}>
-      <Screen
-        footer={
-          <EditorFooter
-            isNew={isNew}
-            isFinished={isFinished}
-            isLimitReached={isLimitReached}
-            lastSave={lastSave}
-            onSave={() => submitForm(closeEditor)}
-            onSaveAndAdd={() => submitForm(startNextItem)}
-            onDone={closeEditor}
+    <Screen
+      footer={
+        <EditorFooter
+          isNew={isNew}
+          // The buttons stay busy while the screen closes, so that a late press saves nothing.
+          isBusy={isSaving || isFinished}
+          hasChanges={form.hasChanges}
+          isLimitReached={isLimitReached}
+          lastSave={lastSave}
+          onSave={() => saveItem(closeEditor)}
+          onSaveAndAdd={() => saveItem(showEmptyForm)}
+          onDone={closeEditor}
+        />
+      }
+    >
+      <StackHeader title={t(isNew ? 'gearEditor.newTitle' : 'gear.edit')} />
+      <ScreenScrollView ref={scrollViewRef}>
+        <GearFields form={form} tempUnit={tempUnit} />
+        {storedItem ? (
+          <DeleteButton
+            name={storedItem.name}
+            onDelete={() => dispatch(deleteGearItem(storedItem))}
           />
-        }
-      >
-        <StackHeader title={t(isNew ? 'gearEditor.newTitle' : 'gear.edit')} />
-        <ScreenScrollView ref={scrollViewRef}>
-          <GearFields tempUnit={tempUnit} />
-          {storedItem ? (
-            <DeleteButton
-              name={storedItem.name}
-              onDelete={() => dispatch(deleteGearItem(storedItem))}
-            />
-          ) : null}
-        </ScreenScrollView>
-        {isDeleted ? null : <FormExitGuard isFinished={isFinished} />}
-      </Screen>
-    </FormProvider>
+        ) : null}
+      </ScreenScrollView>
+      {isDeleted ? null : <EditorExitGuard hasChanges={form.hasChanges} isFinished={isFinished} />}
+    </Screen>
   );
 }

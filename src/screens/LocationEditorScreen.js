@@ -28,29 +28,33 @@ export function LocationEditorScreen({ route }) {
   // Generated once, so that a double tap on Save stores one location.
   const [locationId] = useState(() => savedLocation?.id ?? createUuid());
   const [isFinished, setIsFinished] = useState(false);
-  const { form, coordinate, isValid, isCoordinateEdited, setCoordinate, setCoordinateTexts } =
-    useLocationForm(savedLocation);
+  const { form, coordinate, newCoordinate, setCoordinate } = useLocationForm(savedLocation);
   const position = useCurrentPosition(setCoordinate);
-  const lookup = usePlaceNameLookup(isCoordinateEdited ? coordinate : null);
-  const { applyPlaceName, markNameAsTyped } = useNameAutofill(form, lookup.placeName);
+  const lookup = usePlaceNameLookup(newCoordinate);
+  const { applyPlaceName, recordTypedName } = useNameAutofill(form, lookup.placeName);
 
-  const handleSave = form.handleSubmit(fields => {
-    dispatch(locationSaved({ id: locationId, ...fields }));
-    setIsFinished(true);
-  });
+  function handleSave() {
+    form.submitForm(fields => {
+      dispatch(locationSaved({ id: locationId, ...fields }));
+      setIsFinished(true);
+    });
+  }
 
   function handlePick(pickedCoordinate) {
     position.cancelRequest();
     setCoordinate(pickedCoordinate);
   }
 
-  function handleChangeTexts(texts) {
-    position.cancelRequest();
-    setCoordinateTexts(texts);
-  }
-
   return (
-    <Screen footer={<Button label={t('common.save')} disabled={!isValid} onPress={handleSave} />}>
+    <Screen
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={form.parsedValues === null}
+          onPress={handleSave}
+        />
+      }
+    >
       <StackHeader
         title={t(savedLocation ? 'locationEditor.editTitle' : 'locationEditor.addTitle')}
       />
@@ -66,16 +70,16 @@ export function LocationEditorScreen({ route }) {
           onPress={position.requestPosition}
           onOpenSettings={() => systemSettings.openAppSettings()}
         />
-        <CoordinateFields form={form} onChangeTexts={handleChangeTexts} />
+        <CoordinateFields form={form} onType={position.cancelRequest} />
         <NameField
-          control={form.control}
+          form={form}
           lookup={lookup}
-          onType={markNameAsTyped}
+          onType={recordTypedName}
           onApplyPlaceName={applyPlaceName}
           onSubmit={handleSave}
         />
       </ScreenScrollView>
-      <EditorExitGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />
+      <EditorExitGuard hasChanges={form.hasChanges} isFinished={isFinished} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,23 +10,22 @@ import { Touchable } from '../../components/Touchable';
 import { GEAR_CATEGORIES } from '../../domain/gear';
 import { createThemedStyles } from '../../theme';
 
-export function CategoryField() {
+export const CategoryField = memo(function CategoryField({ value, onChangeValues }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { field } = useController({ name: 'category' });
 
   return (
     <Section title={t('gearEditor.category')}>
       <View role="radiogroup" aria-label={t('gearEditor.category')} style={styles.grid}>
         {GEAR_CATEGORIES.map(category => {
-          const isSelected = category === field.value;
+          const isSelected = category === value;
           const color = isSelected ? 'onSelected' : 'text';
           return (
             <Touchable
               key={category}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => field.onChange(category)}
+              onPress={() => onChangeValues({ category })}
               style={styles.cell}
             >
               <View style={[styles.tile, isSelected && styles.selectedTile]}>
@@ -41,7 +40,7 @@ export function CategoryField() {
       </View>
     </Section>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs / 2 },

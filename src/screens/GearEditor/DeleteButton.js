@@ -10,6 +10,11 @@ export function DeleteButton({ name, onDelete }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function handleConfirm() {
+    setIsConfirming(false);
+    onDelete();
+  }
+
   return (
     <>
       <Button
@@ -23,7 +28,7 @@ export function DeleteButton({ name, onDelete }) {
           title={t('gearEditor.deleteTitle')}
           message={t('gearEditor.deleteMessage', { name })}
           confirmLabel={t('common.delete')}
-          onConfirm={onDelete}
+          onConfirm={handleConfirm}
           onCancel={() => setIsConfirming(false)}
         />
       ) : null}

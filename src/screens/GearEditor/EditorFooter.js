@@ -1,5 +1,4 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 
@@ -17,7 +16,8 @@ const MIN_MAIN_BUTTON_WIDTH = 112;
 /** The save buttons, below the result of the last save. */
 export function EditorFooter({
   isNew,
-  isFinished,
+  isBusy,
+  hasChanges,
   isLimitReached,
   lastSave,
   onSave,
@@ -26,13 +26,10 @@ export function EditorFooter({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isDirty, isSubmitting } = useFormState();
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  // The buttons stay busy while the screen closes, so that a late press saves nothing.
-  const isBusy = isSubmitting || isFinished;
   const isBlockedByLimit = isNew && isLimitReached && !isBusy;
-  const isBlankAfterSave = lastSave !== null && isNew && !isDirty;
+  const isBlankAfterSave = lastSave !== null && isNew && !hasChanges;
   // The keyboard and two enlarged buttons would leave no room for the focused field.
   const hasRoomForAddButton = !isKeyboardVisible || PixelRatio.getFontScale() < LARGE_FONT_SCALE;
 

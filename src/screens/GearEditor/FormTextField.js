@@ -1,18 +1,22 @@
-import { useFormContext } from 'react-hook-form';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/TextField';
-import { useInputField } from './useInputField';
 
 const ERROR_KEYS = { required: 'gearEditor.errors.required', tooLong: 'common.tooLong' };
 
-/** Validates on each edit, because `maxLength` would cut pasted text without notice. */
-export function FormTextField({ name, characterLimit, onNext, ...fieldProps }) {
+/** Reports over-long text as an error, because `maxLength` would cut a paste without notice. */
+export const FormTextField = memo(function FormTextField({
+  errorCode,
+  isEdited,
+  isBlurred,
+  characterLimit,
+  ...fieldProps
+}) {
   const { t } = useTranslation();
-  const { trigger } = useFormContext();
-  const { errorCode, inputProps } = useInputField({ name, onChange: () => trigger(name), onNext });
 
-  const error = errorCode && t(ERROR_KEYS[errorCode], { max: characterLimit });
+  const showsError = errorCode === 'tooLong' || (errorCode && isEdited && isBlurred);
+  const error = showsError ? t(ERROR_KEYS[errorCode], { max: characterLimit }) : null;
 
-  return <TextField error={error} {...inputProps} {...fieldProps} />;
-}
+  return <TextField error={error} {...fieldProps} />;
+});

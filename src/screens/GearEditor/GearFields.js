@@ -1,4 +1,3 @@
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,32 +16,41 @@ import { PresetField } from './PresetField';
 import { ProtectionField } from './ProtectionField';
 import { RangeFields } from './RangeFields';
 
-/** Each field subscribes to its own form value, so a keystroke re-renders only that field. */
-export function GearFields({ tempUnit }) {
+export function GearFields({ form, tempUnit }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { setFocus } = useFormContext();
+
+  const { values, changeValues, getFieldProps } = form;
 
   return (
     <View style={styles.fields}>
       <View style={styles.nameRow}>
-        <PhotoField />
+        <PhotoField form={form} />
         <FormTextField
-          name="name"
+          {...getFieldProps('name', 'minimum')}
           label={t('gearEditor.name')}
           characterLimit={MAX_GEAR_NAME_LENGTH}
-          onNext={() => setFocus('minimum')}
           style={styles.name}
         />
       </View>
-      <CategoryField />
-      <PresetField tempUnit={tempUnit} />
-      <RangeFields tempUnit={tempUnit} />
-      <ProtectionField name="wind" levels={WIND_PROTECTION_LEVELS} />
-      <ProtectionField name="water" levels={WATER_PROTECTION_LEVELS} />
-      <LinerFields />
+      <CategoryField value={values.category} onChangeValues={changeValues} />
+      <PresetField form={form} tempUnit={tempUnit} />
+      <RangeFields form={form} tempUnit={tempUnit} />
+      <ProtectionField
+        name="wind"
+        levels={WIND_PROTECTION_LEVELS}
+        value={values.wind}
+        onChangeValues={changeValues}
+      />
+      <ProtectionField
+        name="water"
+        levels={WATER_PROTECTION_LEVELS}
+        value={values.water}
+        onChangeValues={changeValues}
+      />
+      <LinerFields form={form} />
       <FormTextField
-        name="notes"
+        {...getFieldProps('notes')}
         label={t('gear.notes')}
         characterLimit={MAX_GEAR_NOTES_LENGTH}
         multiline

@@ -1,4 +1,3 @@
-import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
 
@@ -11,13 +10,11 @@ import { createThemedStyles, useTheme } from '../../theme';
 import { DegreesField } from './DegreesField';
 import { FormTextField } from './FormTextField';
 
-export function LinerFields() {
+export function LinerFields({ form: { values, changeValues, getFieldProps } }) {
   const { t } = useTranslation();
   const { formatTemperatureDelta, temperatureSymbol } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { setFocus } = useFormContext();
-  const { field } = useController({ name: 'hasLiner' });
 
   return (
     <Card>
@@ -26,35 +23,33 @@ export function LinerFields() {
         <Touchable
           aria-hidden
           tabIndex={-1}
-          onPress={() => field.onChange(!field.value)}
+          onPress={() => changeValues({ hasLiner: !values.hasLiner })}
           style={styles.switchLabel}
         >
           <AppText variant="bodyStrong">{t('gearEditor.hasLiner')}</AppText>
         </Touchable>
         <Switch
           aria-label={t('gearEditor.hasLiner')}
-          value={field.value}
-          onValueChange={field.onChange}
+          value={values.hasLiner}
+          onValueChange={hasLiner => changeValues({ hasLiner })}
           trackColor={{ false: colors.outline, true: colors.accent }}
           thumbColor={colors.onAccent}
         />
       </View>
-      {field.value ? (
+      {values.hasLiner ? (
         <>
           <FormTextField
-            name="linerName"
+            {...getFieldProps('linerName', 'linerExtension')}
             label={t('gearEditor.linerName')}
             characterLimit={MAX_GEAR_NAME_LENGTH}
             variant="inset"
-            onNext={() => setFocus('linerExtension')}
           />
           <DegreesField
-            name="linerExtension"
+            {...getFieldProps('linerExtension', 'notes')}
             label={t('gearEditor.linerExtension', { unit: temperatureSymbol })}
             limitsC={LINER_EXTENSION_RANGE_C}
             formatLimit={formatTemperatureDelta}
             variant="inset"
-            onNext={() => setFocus('notes')}
           />
         </>
       ) : null}

@@ -1,6 +1,5 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
@@ -48,19 +47,16 @@ function PhotoPreview({ category, photoFileName, pickedPhotoUri }) {
 }
 
 /** A picked photo stays a temporary file until Save, so a discarded form leaves no file behind. */
-export function PhotoField() {
+export function PhotoField({ form: { values, changeValues } }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const category = useWatch({ name: 'category' });
-  const { field: fileNameField } = useController({ name: 'photoFileName' });
-  const { field: pickedUriField } = useController({ name: 'pickedPhotoUri' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const hasPhoto = Boolean(pickedUriField.value ?? fileNameField.value);
+  const { category, photoFileName, pickedPhotoUri } = values;
+  const hasPhoto = Boolean(pickedPhotoUri ?? photoFileName);
 
   function replacePhoto(pickedUri) {
-    fileNameField.onChange(null);
-    pickedUriField.onChange(pickedUri);
+    changeValues({ photoFileName: null, pickedPhotoUri: pickedUri });
     setIsSheetOpen(false);
   }
 
@@ -73,8 +69,8 @@ export function PhotoField() {
       >
         <PhotoPreview
           category={category}
-          photoFileName={fileNameField.value}
-          pickedPhotoUri={pickedUriField.value}
+          photoFileName={photoFileName}
+          pickedPhotoUri={pickedPhotoUri}
         />
       </Touchable>
       {isSheetOpen ? (

@@ -1,4 +1,3 @@
-import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,14 +8,13 @@ import { getPresetFormValues } from '../../domain/gearForm';
 import { GEAR_PRESETS } from '../../domain/gearPresets';
 import { createThemedStyles } from '../../theme';
 
-export function PresetField({ tempUnit }) {
+export function PresetField({ form, tempUnit }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { getValues, setValue, trigger } = useFormContext();
-  const [category, presetId] = useWatch({ name: ['category', 'presetId'] });
+
+  const { category, presetId, name, linerName } = form.values;
 
   function handleSelect(preset) {
-    const { name, linerName } = getValues();
     const values = getPresetFormValues(preset, tempUnit);
     const isPreviousPresetName = presetId !== null && name === t(`gearPresets.${presetId}.name`);
     if (name.trim() === '' || isPreviousPresetName) {
@@ -25,10 +23,7 @@ export function PresetField({ tempUnit }) {
     if (values.hasLiner && linerName.trim() === '') {
       values.linerName = t('gearEditor.presetLinerName');
     }
-    for (const [fieldName, value] of Object.entries(values)) {
-      setValue(fieldName, value, { shouldDirty: true });
-    }
-    trigger(Object.keys(values));
+    form.changeValues(values);
   }
 
   return (

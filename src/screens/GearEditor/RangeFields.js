@@ -1,4 +1,3 @@
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 
@@ -16,41 +15,30 @@ const TYPICAL_HIGHWAY_COOLING_C = { min: 3, max: 12 };
 const EXAMPLE_AIR_C = 10;
 const EXAMPLE_RIDING_C = calculateWindChillC(EXAMPLE_AIR_C, DEFAULT_SETTINGS.highwaySpeedKmh);
 
-export function RangeFields({ tempUnit }) {
+export function RangeFields({ form: { values, getFieldProps }, tempUnit }) {
   const { t } = useTranslation();
   const { formatNumber, formatTemperature, temperatureSymbol } = useFormatters();
   const styles = useStyles();
-  const { getValues, setFocus, trigger } = useFormContext();
 
   const formatCooling = deltaC => formatNumber(convertDeltaFromCelsius(deltaC, tempUnit));
   // With enlarged text the two fields stack.
   const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * PixelRatio.getFontScale() }];
 
-  // The error for a minimum above the maximum belongs to the maximum field.
-  function handleMinimumChange() {
-    if (getValues('maximum') !== '') {
-      trigger('maximum');
-    }
-  }
-
   return (
     <View style={styles.group}>
       <View style={styles.row}>
         <DegreesField
-          name="minimum"
+          {...getFieldProps('minimum', 'maximum')}
           label={t('gearEditor.minimum', { unit: temperatureSymbol })}
           limitsC={GEAR_RANGE_C}
           formatLimit={formatTemperature}
-          onChange={handleMinimumChange}
-          onNext={() => setFocus('maximum')}
           style={fieldStyle}
         />
         <DegreesField
-          name="maximum"
+          {...getFieldProps('maximum', values.hasLiner ? 'linerName' : 'notes')}
           label={t('gearEditor.maximum', { unit: temperatureSymbol })}
           limitsC={GEAR_RANGE_C}
           formatLimit={formatTemperature}
-          onNext={() => setFocus(getValues('hasLiner') ? 'linerName' : 'notes')}
           style={fieldStyle}
         />
       </View>

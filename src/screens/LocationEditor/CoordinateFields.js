@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 
@@ -13,44 +12,47 @@ const NEXT_FIELD_NAMES = { latitude: 'longitude', longitude: 'name' };
 // Fits two fields with "-122.4194" and a sign button at the default font scale.
 const MIN_ROW_WIDTH = 340;
 
-function getErrorKey({ field, fieldState: { error, isTouched } }) {
+function getErrorKey(name, { errorCode, isEdited, isBlurred }) {
   // Text such as "-" is the start of a valid value, so it is an error only after a blur.
-  if (error?.message === 'incomplete') {
-    return isTouched ? `locationEditor.${field.name}.notANumber` : null;
+  if (errorCode === 'incomplete') {
+    return isBlurred ? `locationEditor.${name}.notANumber` : null;
   }
-  return error ? `locationEditor.${field.name}.${error.message}` : null;
+  return errorCode && (isEdited || isBlurred) ? `locationEditor.${name}.${errorCode}` : null;
 }
 
-/** `onChangeTexts` receives the new text of one field, or of both if either was given a pair. */
-export function CoordinateFields({ form: { control, setFocus }, onChangeTexts }) {
+/** The latitude and longitude fields. Either one accepts a pair. */
+export function CoordinateFields({ form, onType }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const controllers = [
-    useController({ control, name: 'latitude' }),
-    useController({ control, name: 'longitude' }),
-  ];
   const [rowWidth, setRowWidth] = useState(Infinity);
 
   const isStacked = rowWidth < MIN_ROW_WIDTH * PixelRatio.getFontScale();
-  const inputs = controllers.map(controller => {
-    const errorKey = getErrorKey(controller);
-    return { field: controller.field, error: errorKey ? t(errorKey) : null };
+  const inputs = Object.entries(NEXT_FIELD_NAMES).map(([name, nextName]) => {
+    const errorKey = getErrorKey(name, form.getFieldState(name));
+    return { name, inputProps: form.getInputProps(name, nextName), error: errorKey && t(errorKey) };
   });
   // Half a row is too narrow for a message, so fields in one row share the width below it.
   const rowErrors = isStacked ? [] : inputs.map(input => input.error).filter(Boolean);
 
-  function handleChangeText(field, text) {
-    // A typed pair is split on blur: "47.1, 1" is already a pair, but more digits may follow.
-    const pair = isSingleKeystroke(field.value, text) ? null : splitCoordinatePair(text);
-    onChangeTexts(pair ?? { [field.name]: text });
+  function applyPair(text) {
+    const pair = splitCoordinatePair(text);
+    if (pair !== null) {
+      form.changeValues(pair);
+    }
   }
 
-  function handleBlur(field) {
-    const pair = splitCoordinatePair(field.value);
-    if (pair !== null) {
-      onChangeTexts(pair);
+  function handleChangeText(inputProps, text) {
+    onType();
+    inputProps.onChangeText(text);
+    // A typed pair is split on blur: "47.1, 1" is already a pair, but more digits may follow.
+    if (!isSingleKeystroke(inputProps.value, text)) {
+      applyPair(text);
     }
-    field.onBlur();
+  }
+
+  function handleBlur(inputProps) {
+    inputProps.onBlur();
+    applyPair(inputProps.value);
   }
 
   return (
@@ -60,19 +62,15 @@ export function CoordinateFields({ form: { control, setFocus }, onChangeTexts })
       style={styles.group}
     >
       <View style={isStacked ? styles.column : styles.row}>
-        {inputs.map(({ field, error }) => (
+        {inputs.map(({ name, inputProps, error }) => (
           <SignedNumberField
-            key={field.name}
-            ref={field.ref}
-            label={t(`locationEditor.${field.name}.label`)}
-            value={field.value}
+            key={name}
+            {...inputProps}
+            label={t(`locationEditor.${name}.label`)}
             error={isStacked ? error : null}
             isInvalid={error !== null}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onChangeText={text => handleChangeText(field, text)}
-            onBlur={() => handleBlur(field)}
-            onSubmitEditing={() => setFocus(NEXT_FIELD_NAMES[field.name])}
+            onChangeText={text => handleChangeText(inputProps, text)}
+            onBlur={() => handleBlur(inputProps)}
             style={isStacked ? null : styles.rowField}
           />
         ))}

@@ -1,5 +1,4 @@
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,38 +9,39 @@ import { MAX_LOCATION_NAME_LENGTH } from '../../domain/location';
 import { createThemedStyles } from '../../theme';
 
 /** `lookup` is the result of `usePlaceNameLookup`. A differing place name is offered as a chip. */
-export function NameField({ control, lookup, onType, onApplyPlaceName, onSubmit }) {
+export function NameField({ form, lookup, onType, onApplyPlaceName, onSubmit }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name: 'name' });
 
-  const name = field.value.trim();
+  const { errorCode, isEdited, isBlurred } = form.getFieldState('name');
+  const inputProps = form.getInputProps('name');
+  const name = inputProps.value.trim();
+  const isAwaitingName = inputProps.value === '' && lookup.status === 'pending';
   const errorMessages = {
     required: t('locationEditor.name.required'),
     tooLong: t('common.tooLong', { max: MAX_LOCATION_NAME_LENGTH }),
   };
+  const error = (isEdited || isBlurred) && !isAwaitingName ? errorMessages[errorCode] : null;
 
   function handleChangeText(text) {
-    onType();
-    field.onChange(text);
+    onType(text);
+    inputProps.onChangeText(text);
   }
 
   return (
     <View style={styles.group}>
       <TextField
-        ref={field.ref}
+        {...inputProps}
         label={t('locationEditor.name.label')}
-        value={field.value}
         placeholder={lookup.status === 'pending' ? t('locationEditor.name.lookingUp') : undefined}
-        error={errorMessages[fieldState.error?.message]}
+        error={error}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={handleChangeText}
-        onBlur={field.onBlur}
         onSubmitEditing={onSubmit}
       />
-      {lookup.status === 'notFound' && name === '' && !fieldState.error ? (
+      {lookup.status === 'notFound' && name === '' && !error ? (
         <AppText variant="caption" color="secondaryText">
           {t('locationEditor.name.notFound')}
         </AppText>

@@ -1,31 +1,26 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 /**
- * Keeps the name field of `form` equal to `placeName`, or empty while that is null, until the
- * rider types a name. Only `applyPlaceName` replaces a typed or saved name.
+ * Keeps an empty name field equal to `placeName`, which may be null, until the rider types in it.
+ * Only `applyPlaceName` replaces a typed or saved name.
  */
-export function useNameAutofill({ clearErrors, getValues, setValue }, placeName) {
-  const isAutofilledRef = useRef(false);
-
-  const applyPlaceName = useCallback(() => {
-    isAutofilledRef.current = true;
-    setValue('name', placeName, { shouldDirty: true, shouldValidate: true });
-  }, [placeName, setValue]);
+export function useNameAutofill({ values, changeValues }, placeName) {
+  const isAutomaticRef = useRef(values.name === '');
 
   useEffect(() => {
-    if (isAutofilledRef.current) {
-      // Not validated, so that no error shows for a field that the rider did not empty.
-      setValue('name', '', { shouldDirty: true });
-      clearErrors('name');
+    if (isAutomaticRef.current) {
+      changeValues({ name: placeName ?? '' });
     }
-    if (placeName !== null && getValues('name').trim() === '') {
-      applyPlaceName();
-    }
-  }, [placeName, applyPlaceName, clearErrors, getValues, setValue]);
+  }, [placeName, changeValues]);
 
-  function markNameAsTyped() {
-    isAutofilledRef.current = false;
+  function applyPlaceName() {
+    isAutomaticRef.current = true;
+    changeValues({ name: placeName });
   }
 
-  return { applyPlaceName, markNameAsTyped };
+  function recordTypedName(text) {
+    isAutomaticRef.current = text.trim() === '';
+  }
+
+  return { applyPlaceName, recordTypedName };
 }

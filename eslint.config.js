@@ -67,5 +67,5 @@ module.exports = [
     files: [...TEST_FILES, '**/*.mjs', '*.config.js', 'test/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['dev/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
+  { files: ['benchmark/**', 'dev/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
 ];

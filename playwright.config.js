@@ -6,7 +6,10 @@ const viteConfig = '--config dev/vite.config.mjs';
 
 module.exports = defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.js',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.js' },
+    { name: 'screenshots', testMatch: 'screenshots.capture.js' },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',

@@ -15,6 +15,11 @@ body * {
   scrollbar-width: none;
 }
 
+/* On a phone, text can shrink below the width of its longest word. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* The app draws its own focus border around a field. */
 input,
 textarea {

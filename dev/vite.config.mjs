@@ -65,7 +65,11 @@ export default defineConfig(({ mode }) => ({
     cssTarget: 'chrome123',
     // Like the phone's bundle, the preview is one file.
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes },
+    // Libraries' "use client" directives have no meaning in a client-only bundle.
+    rolldownOptions: {
+      moduleTypes,
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
   },
   plugins: [workletsPlugin, jsxPlugin, simulatedWeatherPlugin, tourUrlPlugin],
 }));

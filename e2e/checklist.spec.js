@@ -1,4 +1,4 @@
-import { expect, fillField, pressButton, pressControl, test } from './fixtures';
+import { dragRow, expect, fillField, pressButton, pressControl, test } from './fixtures';
 
 const TOUR_TEXTS = [
   'Tire pressure',
@@ -13,20 +13,10 @@ async function openChecklist(page, scenario) {
   await pressControl(page, 'tab', 'Checklist');
 }
 
-async function dragItem(page, { text, targetText }) {
-  const target = await page.getByRole('button', { name: `Reorder ${targetText}` }).boundingBox();
-  await page.getByRole('button', { name: `Reorder ${text}` }).hover();
-  await page.mouse.down();
-  // The list disables pointer events on its rows once the drag has started.
-  await expect(page.getByRole('checkbox', { name: text })).toHaveCSS('pointer-events', 'none');
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 30 });
-  await page.mouse.up();
-}
-
 test('dragging a handle reorders the items', async ({ page }) => {
   await openChecklist(page, 'tour');
 
-  await dragItem(page, { text: 'Earplugs', targetText: 'Tire pressure' });
+  await dragRow(page, { name: 'Earplugs', targetName: 'Tire pressure' });
 
   await expect(page.getByRole('checkbox')).toHaveText([
     'Earplugs',
@@ -39,7 +29,7 @@ test('dragging a handle reorders the items', async ({ page }) => {
 
 test('a second drag starts from the new order', async ({ page }) => {
   await openChecklist(page, 'tour');
-  await dragItem(page, { text: 'Earplugs', targetText: 'Tire pressure' });
+  await dragRow(page, { name: 'Earplugs', targetName: 'Tire pressure' });
   await expect(page.getByRole('checkbox').first()).toHaveText('Earplugs');
 
   await dragItem(page, { text: 'Earplugs', targetText: 'Lights and indicators' });

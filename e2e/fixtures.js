@@ -30,3 +30,15 @@ export function pressButton(page, name) {
 export function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
+
+/** Drags the handle of the row `name` onto the handle of the row `targetName`. */
+export async function dragRow(page, { name, targetName }) {
+  const findHandle = rowName => page.getByRole('button', { name: `Reorder ${rowName}` }).last();
+  await findHandle(name).hover();
+  const target = await findHandle(targetName).boundingBox();
+  await page.mouse.down();
+  // The list disables pointer events on its rows once the drag has started.
+  await expect(findHandle(name)).toHaveCSS('pointer-events', 'none');
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 30 });
+  await page.mouse.up();
+}

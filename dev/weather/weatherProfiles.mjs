@@ -36,6 +36,7 @@ export const WEATHER_PROFILES = {
   snow: { model: () => ({ meanTempC: -6, wetness: 0.85, windKmh: 18 }) },
   heat: { model: () => ({ meanTempC: 36, wetness: 0, windKmh: 6 }) },
   truncated: { model: modelAlpinePass, dayCount: 1 },
+  mobile: { model: modelAlpinePass, delayMs: 200 },
   slow: { model: modelAlpinePass, delayMs: 5000 },
   failing: { errorStatus: 503 },
 };

@@ -100,6 +100,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     padding: spacing.lg,
     paddingTop: spacing.xl,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -4,11 +4,11 @@ import { createThemedStyles } from '../theme';
 import { AppText } from './AppText';
 
 /** The large title of a tab. `subtitle` is text or an element; `children` are its buttons. */
-export function TabHeader({ title, subtitle, children }) {
+export function TabHeader({ title, subtitle, style, children }) {
   const styles = useStyles();
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       <View style={styles.titles}>
         <AppText role="heading" variant="screenTitle">
           {title}

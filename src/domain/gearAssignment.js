@@ -1,11 +1,12 @@
 // An assignment says what the rider wears in one category: one item, or null, for each sample.
 import { findFirstInOrder, findMinBy } from './collections';
-import { ESSENTIAL_CATEGORIES, getLowestCoveredC } from './gear';
+import { getLowestCoveredC } from './gear';
 import { compareGear, findNearestGear, fitsTemperature, getRangeDistanceC } from './gearFit';
 import { getRidingSpan } from './rideSamples';
 
 const SWAPPABLE_CATEGORIES = ['gloves', 'midlayer', 'neck'];
-const LAYERING_BELOW_C = 10;
+const OPTIONAL_CATEGORIES = ['base', 'midlayer', 'neck'];
+const INSULATING_LAYER_LIMIT_C = 10;
 
 function filterFittingItems(items, effectiveC) {
   return items.filter(item => fitsTemperature(item, effectiveC));
@@ -17,9 +18,12 @@ function filterUncoveredSamples(samples, items) {
 
 /** Whether the rider needs `item` at a sample that is outside its range. */
 export function isNeededOutOfRange(item, { effectiveC }) {
-  const isOptionalLayer =
-    item.category !== 'rainsuit' && !ESSENTIAL_CATEGORIES.includes(item.category);
-  return !isOptionalLayer || effectiveC < Math.min(LAYERING_BELOW_C, getLowestCoveredC(item));
+  if (!OPTIONAL_CATEGORIES.includes(item.category)) {
+    return true;
+  }
+  // Below its range a fleece still helps, but a cooling shirt does not.
+  const lowestCoveredC = getLowestCoveredC(item);
+  return lowestCoveredC <= INSULATING_LAYER_LIMIT_C && effectiveC < lowestCoveredC;
 }
 
 /**

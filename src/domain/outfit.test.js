@@ -124,6 +124,10 @@ describe('an optional layer', () => {
     });
   });
 
+  test('for hot weather is not worn on a cold day', () => {
+    expect(getOutfitFor([2], [buildItem('Cooling shirt', 'base', [20, 45])]).wear).toEqual([]);
+  });
+
   test('is worn and reported when the ride is colder than its range', () => {
     expect(getOutfitFor([-4], [fleece])).toMatchObject({
       wear: ['Fleece'],

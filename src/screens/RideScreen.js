@@ -37,7 +37,6 @@ export function RideScreen({ navigation }) {
 
   return (
     <Screen>
-      <RideHeader hasLocations={hasLocations} />
       <ScreenScrollView
         ref={scrollViewRef}
         refreshControl={
@@ -50,6 +49,7 @@ export function RideScreen({ navigation }) {
           />
         }
       >
+        <RideHeader hasLocations={hasLocations} />
         <RideControls />
         <RideNotices />
         {hasLocations ? (

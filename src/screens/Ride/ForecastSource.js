@@ -9,6 +9,11 @@ import { createThemedStyles } from '../../theme';
 // The data's CC BY 4.0 license requires this link wherever the data is shown.
 const PROVIDER = { name: 'Open-Meteo.com', url: 'https://open-meteo.com/' };
 
+function openProviderSite() {
+  // Rejects on a phone without a browser, where the link's text still gives the address.
+  Linking.openURL(PROVIDER.url).catch(() => {});
+}
+
 export function ForecastSource({ fetchedAt, now }) {
   const { t } = useTranslation();
   const { formatDayTime } = useFormatters();
@@ -21,7 +26,7 @@ export function ForecastSource({ fetchedAt, now }) {
           {t('ride.updated', { time: formatDayTime(fetchedAt, now) })}
         </AppText>
       ) : null}
-      <Touchable role="link" onPress={() => Linking.openURL(PROVIDER.url)} style={styles.link}>
+      <Touchable role="link" onPress={openProviderSite} style={styles.link}>
         <AppText variant="caption" color="accentText">
           {PROVIDER.name}
         </AppText>

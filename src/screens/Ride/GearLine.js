@@ -12,7 +12,7 @@ export function GearLine({ item, title, titleColor, caption, children }) {
     <View style={styles.row}>
       <GearImage item={item} iconColor={titleColor} iconSize={28} style={styles.thumbnail} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
         <AppText variant="caption" color="secondaryText">

@@ -19,8 +19,8 @@ export function LocationList() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const locations = useSelector(selectLocations);
-  // The summary above paints first. The cards, which are many more views, follow it.
-  const cards = useDeferredValue(useSelector(selectLocationCards), []);
+  // After a change the summary paints first. The cards, which are many more views, follow it.
+  const cards = useDeferredValue(useSelector(selectLocationCards));
   const [locationToDelete, setLocationToDelete] = useState(null);
   const [isReordering, setIsReordering] = useState(false);
   const handleReorder = useCallback(() => setIsReordering(true), []);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import RefreshIcon from 'lucide-react-native/icons/rotate-cw';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { IconButton } from '../../components/IconButton';
@@ -26,6 +27,7 @@ export function RideHeader({ hasLocations }) {
   return (
     <TabHeader
       title={t('tabs.Ride')}
+      style={styles.header}
       subtitle={
         hasLocations ? <ForecastSource fetchedAt={fetchedAt} now={now} /> : t('ride.tagline')
       }
@@ -47,3 +49,8 @@ export function RideHeader({ hasLocations }) {
     </TabHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  // The enclosing scroll view supplies the gutter and the gap.
+  header: { paddingHorizontal: 0, paddingBottom: 0 },
+});

@@ -17,6 +17,7 @@ import { OutfitGrid } from './RideSummary/OutfitGrid';
 import { OutfitWarnings } from './RideSummary/OutfitWarnings';
 import { PackList } from './RideSummary/PackList';
 import { ReasonSheet } from './RideSummary/ReasonSheet';
+import { ShortfallList } from './RideSummary/ShortfallList';
 import { Verdict } from './RideSummary/Verdict';
 import { WeatherStatistics } from './RideSummary/WeatherStatistics';
 import { Skeleton } from './Skeleton';
@@ -64,6 +65,7 @@ export function RideSummary() {
           <>
             <OutfitGrid entries={outfit.entries} onExplain={setExplainedGearId} />
             <PackList packedGear={outfit.packedGear} onExplain={setExplainedGearId} />
+            <ShortfallList shortfalls={outfit.shortfalls} />
             <OutfitWarnings outfit={outfit} />
             <ChangeList changes={outfit.changes} departureMs={plan.readings[0].timeMs} />
           </>

@@ -49,7 +49,8 @@ describe('a ride over a cold, wet pass', () => {
   test('says where and by how much an item falls short', async () => {
     await renderRide({ forecasts, gear: [jeans] });
 
-    expect(screen.getByText('Brenner is 6 °C too cold for Jeans')).toBeOnTheScreen();
+    expect(screen.getByText('Too cold for your gear at Brenner')).toBeOnTheScreen();
+    expect(screen.getByText('by 6 °C')).toBeOnTheScreen();
   });
 
   test('names what is not protected from the rain', async () => {

@@ -35,6 +35,11 @@ export function HourlyChart({ hours }) {
     return t('chart.hour', { time, temperature: formatTemperature(effectiveC, 1), rain });
   }
 
+  function hasAxisLabel(index) {
+    // A label under the last column would reach the edge of the card.
+    return index < hours.length - 1 && (index - markedIndex) % HOURS_PER_AXIS_LABEL === 0;
+  }
+
   function handleTouch({ nativeEvent: { locationX } }) {
     const index = Math.floor((locationX / width) * hours.length);
     setTouchedTimeMs(hours[clampToRange(index, { min: 0, max: hours.length - 1 })].timeMs);
@@ -70,7 +75,7 @@ export function HourlyChart({ hours }) {
             label={describeHour(hour)}
             curveY={heights[index]}
             isActive={hour === activeHour}
-            hasAxisLabel={(index - markedIndex) % HOURS_PER_AXIS_LABEL === 0}
+            hasAxisLabel={hasAxisLabel(index)}
           />
         ))}
       </View>

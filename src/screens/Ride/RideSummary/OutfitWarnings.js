@@ -1,15 +1,13 @@
 import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
 import InfoIcon from 'lucide-react-native/icons/info';
-import ThermometerSnowflakeIcon from 'lucide-react-native/icons/thermometer-snowflake';
-import ThermometerSunIcon from 'lucide-react-native/icons/thermometer-sun';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../i18n/useFormatters';
 import { WarningLine } from './WarningLine';
 
-export function OutfitWarnings({ outfit: { shortfalls, unprotectedGear, missingCategories } }) {
+export function OutfitWarnings({ outfit: { unprotectedGear, missingCategories } }) {
   const { t } = useTranslation();
-  const { formatList, formatTemperatureDelta } = useFormatters();
+  const { formatList } = useFormatters();
 
   const missingNames = missingCategories.map(category => t(`category.${category}`));
   const unprotectedNames = unprotectedGear.map(
@@ -18,17 +16,6 @@ export function OutfitWarnings({ outfit: { shortfalls, unprotectedGear, missingC
 
   return (
     <>
-      {shortfalls.map(({ item, direction, sample, distanceC }) => (
-        <WarningLine
-          key={`${item.id}-${direction}`}
-          icon={direction === 'tooCold' ? ThermometerSnowflakeIcon : ThermometerSunIcon}
-          message={t(`summary.shortfall.${direction}`, {
-            place: sample.location.name,
-            degrees: formatTemperatureDelta(distanceC),
-            name: item.name,
-          })}
-        />
-      ))}
       {unprotectedNames.length > 0 ? (
         <WarningLine
           icon={CloudRainIcon}

@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter';
-
 html {
   --page-color: light-dark(#d9dae0, #26282e);
   display: grid;

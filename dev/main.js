@@ -1,3 +1,5 @@
+import '@fontsource-variable/inter';
+
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';

@@ -32,7 +32,7 @@ test('a second drag starts from the new order', async ({ page }) => {
   await dragRow(page, { name: 'Earplugs', targetName: 'Tire pressure' });
   await expect(page.getByRole('checkbox').first()).toHaveText('Earplugs');
 
-  await dragItem(page, { text: 'Earplugs', targetText: 'Lights and indicators' });
+  await dragRow(page, { name: 'Earplugs', targetName: 'Lights and indicators' });
 
   await expect(page.getByRole('checkbox')).toHaveText(TOUR_TEXTS);
 });

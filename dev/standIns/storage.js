@@ -4,25 +4,17 @@
  */
 export async function createStorage(scenarioName, createStoredData) {
   const browserStorage = createStoredData ? sessionStorage : localStorage;
-  const itemName = `gearcast-${scenarioName}`;
+  const readValue = key => browserStorage.getItem(`${scenarioName}/${key}`);
+  const writeValue = (key, text) => browserStorage.setItem(`${scenarioName}/${key}`, text);
 
-  function readRawValues() {
-    return JSON.parse(browserStorage.getItem(itemName)) ?? {};
-  }
-
-  async function getMany(keys) {
-    const rawValues = readRawValues();
-    return Object.fromEntries(keys.map(key => [key, rawValues[key] ?? null]));
-  }
-
-  async function setMany(entries) {
-    browserStorage.setItem(itemName, JSON.stringify({ ...readRawValues(), ...entries }));
-  }
-
-  if (createStoredData && browserStorage.getItem(itemName) === null) {
+  if (createStoredData && readValue('gear') === null) {
     for (const [key, value] of Object.entries(await createStoredData())) {
-      await setMany({ [key]: typeof value === 'string' ? value : JSON.stringify(value) });
+      writeValue(key, typeof value === 'string' ? value : JSON.stringify(value));
     }
   }
-  return { getMany, setMany };
+
+  return {
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, readValue(key)])),
+    setMany: async entries => Object.entries(entries).forEach(entry => writeValue(...entry)),
+  };
 }

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, TONES, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function Badge({ label, icon, tone = 'accent' }) {
+export const Badge = memo(function Badge({ label, icon, tone = 'accent' }) {
   const { colors } = useTheme();
   const styles = useStyles();
 
@@ -18,7 +19,7 @@ export function Badge({ label, icon, tone = 'accent' }) {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   badge: {

@@ -4,11 +4,11 @@ import { createThemedStyles } from '../theme';
 import { AppText } from './AppText';
 
 /** A group of cards or controls under an uppercase heading. */
-export function Section({ title, children }) {
+export function Section({ title, children, ...viewProps }) {
   const styles = useStyles();
 
   return (
-    <View style={styles.section}>
+    <View style={styles.section} {...viewProps}>
       <AppText role="heading" variant="eyebrow" color="secondaryText">
         {title}
       </AppText>

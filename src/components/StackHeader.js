@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The header of a pushed screen: a back button, an optional title and one optional `action`. */
-export function StackHeader({ title, action }) {
+export const StackHeader = memo(function StackHeader({ title, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -28,7 +29,7 @@ export function StackHeader({ title, action }) {
       <View style={styles.action}>{action}</View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   header: {

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import { MAX_CHECKLIST_COUNT } from '../domain/checklist';
@@ -49,6 +49,7 @@ export const checklistSlice = createSlice({
   },
   selectors: {
     selectChecklistItems: items => items,
+    selectChecklistItemById: findItem,
   },
 });
 
@@ -61,4 +62,8 @@ export const {
   checklistItemToggled,
   checklistReset,
 } = checklistSlice.actions;
-export const { selectChecklistItems } = checklistSlice.selectors;
+export const { selectChecklistItemById, selectChecklistItems } = checklistSlice.selectors;
+
+export const selectChecklistItemIds = createSelector([selectChecklistItems], items =>
+  items.map(item => item.id),
+);

@@ -42,34 +42,46 @@ function listAvoidedProblems(planned, shifted) {
   ).filter(type => type !== 'rain' || isClearlyDrier(planned.peakRain, shifted.peakRain));
 }
 
+/** Returns the suggestion to ride `leg` instead of the `planned` leg, or null if it is no better. */
+function buildSuggestion(leg, planned, input) {
+  const arrivalTime = toIsoString(leg.arrivalMs);
+  const isPossible = validateRideTimes({ ...input.settings, arrivalTime }, input.now) === null;
+  const shifted = isPossible ? assessLeg(leg, input) : null;
+  if (shifted === null || addsProblem(planned, shifted)) {
+    return null;
+  }
+  const avoidedProblems = listAvoidedProblems(planned, shifted);
+  return avoidedProblems.length > 0 ? { arrivalTime, avoidedProblems, planned, shifted } : null;
+}
+
 /**
  * Searches the cached forecasts for a departure that avoids rain or a hazard and adds neither.
  * Returns `{ arrivalTime, avoidedProblems, planned, shifted }` (see `assessLeg`), or null.
  */
-export function findBetterDeparture({ stops, settings, now }) {
+export function findBetterDeparture(input) {
+  const { stops, settings, now } = input;
   const leg = getOutboundLeg(settings, now);
-  const planned = stops.length > 0 ? assessLeg(leg, { stops, settings, now }) : null;
+  const planned = stops.length > 0 ? assessLeg(leg, input) : null;
   if (planned === null || planned.problems.size === 0) {
     return null;
   }
   // From "Now", suggest full hours, so that the suggestion does not change every minute.
   const alignmentMs = settings.arrivalTime === null ? leg.departureMs % HOUR_MS : 0;
 
-  const suggestions = SHIFTS_HOURS.flatMap(shiftHours => {
+  const suggestions = [];
+  for (const shiftHours of SHIFTS_HOURS) {
     const shiftMs = shiftHours * HOUR_MS - alignmentMs;
-    const departureMs = leg.departureMs + shiftMs;
-    const arrivalMs = leg.arrivalMs + shiftMs;
-    const arrivalTime = toIsoString(arrivalMs);
-    if (validateRideTimes({ ...settings, arrivalTime }, now) !== null) {
-      return [];
+    const shiftedLeg = {
+      departureMs: leg.departureMs + shiftMs,
+      arrivalMs: leg.arrivalMs + shiftMs,
+    };
+    const suggestion = buildSuggestion(shiftedLeg, planned, input);
+    if (suggestion?.avoidedProblems.length === planned.problems.size) {
+      return suggestion;
     }
-    const shifted = assessLeg({ departureMs, arrivalMs }, { stops, settings, now });
-    if (shifted === null || addsProblem(planned, shifted)) {
-      return [];
+    if (suggestion !== null) {
+      suggestions.push(suggestion);
     }
-    const avoidedProblems = listAvoidedProblems(planned, shifted);
-    return avoidedProblems.length > 0 ? [{ arrivalTime, avoidedProblems, planned, shifted }] : [];
-  });
-
+  }
   return findMaxBy(suggestions, suggestion => suggestion.avoidedProblems.length) ?? null;
 }

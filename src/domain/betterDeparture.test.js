@@ -71,6 +71,15 @@ test('a departure that avoids a hazard is suggested', () => {
   ]);
 });
 
+test('the departure that avoids the most problems wins', () => {
+  const forecast = {
+    conditions: { ...WET, tempC: 2, isDay: false },
+    conditionsByHour: { 13: DRY, 16: { ...DRY, tempC: 8 } },
+  };
+
+  expect(getSuggestion(forecast).avoidedProblems).toEqual(['rain', 'ice']);
+});
+
 test('gusts that are no longer severe count as an improvement', () => {
   const forecast = { conditions: { gustKmh: 60 }, conditionsByHour: { 12: { gustKmh: 90 } } };
 

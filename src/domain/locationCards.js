@@ -54,9 +54,9 @@ export function buildLocationCards({ stops, gearItems, settings, now }) {
     const reading = readStop(stop, getPassingTimeMs(leg, fractions[index]), now);
     const [sample] = toSamples([reading], settings);
     return {
-      ...reading,
       role: getRouteRole(index, stops.length),
       timeZone: forecast?.timeZone ?? null,
+      ...reading,
       ...(sample && describeSample(sample, { forecast, gearItems, settings })),
     };
   });

@@ -56,9 +56,9 @@ export function toSamples(readings, settings) {
   return readings
     .filter(reading => reading.snapshot !== null)
     .map(reading => ({
-      ...reading,
-      ...getExposure(reading.snapshot, settings),
       hazards: detectHazards(reading.snapshot),
+      ...getExposure(reading.snapshot, settings),
+      ...reading,
     }));
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 /** Counts code points, because `text.length` counts an emoji as two characters. */
-export function countCharacters(text) {
+function countCharacters(text) {
   return [...text].length;
 }
 

@@ -77,8 +77,8 @@ export function getWeatherSnapshot({ forecast, targetTime, now }) {
       ? getCurrentConditions(forecast, now)
       : getHourlyConditions(forecast, Date.parse(targetTime));
   if (conditions === null) {
-    return { ...NO_CONDITIONS, locationId, targetTime, fetchedAt, status: 'outOfRange' };
+    return { locationId, targetTime, fetchedAt, status: 'outOfRange', ...NO_CONDITIONS };
   }
   const status = isForecastStale(forecast, now) ? 'stale' : 'ok';
-  return { ...conditions, locationId, targetTime, fetchedAt, status };
+  return { locationId, targetTime, fetchedAt, status, ...conditions };
 }

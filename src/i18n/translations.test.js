@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../domain/settings';
+import { createI18n } from './createI18n';
 import { TRANSLATIONS } from './translations';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|many|other)$/;
@@ -15,6 +16,16 @@ function listPlaceholders(text) {
 }
 
 const englishTexts = new Map(listEntries(TRANSLATIONS.en));
+
+test.each([
+  ['en', 0, 'gearList.itemCount_other'],
+  ['fr', 0, 'gearList.itemCount_one'],
+  ['ja', 1, 'gearList.itemCount_other'],
+])('in %s a count of %s selects %s', (language, count, expectedKey) => {
+  const result = createI18n(language).t('gearList.itemCount', { count, returnDetails: true });
+
+  expect(result.exactUsedKey).toBe(expectedKey);
+});
 
 describe.each(LANGUAGES)('%s', language => {
   const texts = new Map(listEntries(TRANSLATIONS[language]));

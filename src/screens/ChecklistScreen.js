@@ -1,7 +1,7 @@
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
@@ -12,9 +12,10 @@ import {
   checklistItemRenamed,
   checklistItemToggled,
   checklistReset,
-  selectChecklistItems,
+  selectChecklistItemById,
+  selectChecklistItemIds,
 } from '../data/checklistSlice';
-import { getChecklistProgress, MAX_CHECKLIST_COUNT } from '../domain/checklist';
+import { MAX_CHECKLIST_COUNT } from '../domain/checklist';
 import { useServices } from '../services/ServicesContext';
 import { AddItemField } from './Checklist/AddItemField';
 import { CommonChecks } from './Checklist/CommonChecks';
@@ -30,14 +31,14 @@ export function ChecklistScreen() {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useDispatch();
-  const items = useSelector(selectChecklistItems);
+  // Rows select their own item, so checking one does not render the list.
+  const itemIds = useSelector(selectChecklistItemIds, shallowEqual);
   const { listProps, scrollToNewRow } = useListScrolling();
   const { deletedItem, deleteItem, undoDelete, dismissUndo } = useUndoableDelete();
   const [selectedItemId, setSelectedItemId] = useState(null);
+  const selectedItem = useSelector(state => selectChecklistItemById(state, selectedItemId));
 
-  const progress = getChecklistProgress(items);
-  const selectedItem = items.find(item => item.id === selectedItemId);
-  const hasItems = items.length > 0;
+  const hasItems = itemIds.length > 0;
 
   const handleToggle = useCallback(
     itemId => {
@@ -52,7 +53,7 @@ export function ChecklistScreen() {
   function handleAdd(text) {
     // The new item may fill the list, which would leave an undo no room.
     dismissUndo();
-    scrollToNewRow(items.length);
+    scrollToNewRow(itemIds.length);
     dispatch(checklistItemAdded(text));
   }
 
@@ -80,7 +81,7 @@ export function ChecklistScreen() {
               onDismiss={dismissUndo}
             />
           ) : null}
-          <AddItemField isListFull={items.length >= MAX_CHECKLIST_COUNT} onAdd={handleAdd} />
+          <AddItemField isListFull={itemIds.length >= MAX_CHECKLIST_COUNT} onAdd={handleAdd} />
         </>
       }
     >
@@ -88,18 +89,18 @@ export function ChecklistScreen() {
         {hasItems ? <ResetButton onPress={() => dispatch(checklistReset())} /> : null}
       </TabHeader>
       <ItemList
-        items={items}
+        itemIds={itemIds}
         onToggle={handleToggle}
         onOpenOptions={setSelectedItemId}
         onMove={handleMove}
-        ListHeaderComponent={hasItems ? <ProgressPanel progress={progress} /> : <EmptyChecklist />}
-        ListFooterComponent={<CommonChecks items={items} onAdd={handleAdd} />}
+        ListHeaderComponent={hasItems ? <ProgressPanel /> : <EmptyChecklist />}
+        ListFooterComponent={<CommonChecks onAdd={handleAdd} />}
         {...listProps}
       />
       {selectedItem ? (
         <ItemSheet
           item={selectedItem}
-          rowCount={items.length}
+          rowCount={itemIds.length}
           onMove={handleMove}
           onRename={handleRename}
           onDelete={handleDelete}

@@ -12,7 +12,7 @@ async function openPrivacyScreen() {
 test.each([
   ['the weather provider', /Open-Meteo receives the coordinates.*IP address.*90 days/],
   ['the map provider', /Google receives the map area.*identifiers and analytics/],
-  ['the geocoder', /coordinates.*Apple on an iPhone, Google on Android/],
+  ['the geocoder', /coordinates.*Apple on an iPhone, usually Google on Android/],
 ])('the text says what %s receives', async (_, expectedText) => {
   await openPrivacyScreen();
 

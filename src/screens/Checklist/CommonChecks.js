@@ -1,18 +1,21 @@
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Chip } from '../../components/Chip';
 import { Section } from '../../components/Section';
+import { selectChecklistItems } from '../../data/checklistSlice';
 import { getSuggestedTexts } from '../../domain/checklist';
 import { createThemedStyles } from '../../theme';
 
 const CHECK_NAMES = ['tires', 'chain', 'lights', 'fuel', 'documents'];
 
-/** Offers the common checks that `items` lacks. Nothing is saved until a chip is pressed. */
-export function CommonChecks({ items, onAdd }) {
+/** Offers the common checks that the list lacks. Nothing is saved until a chip is pressed. */
+export function CommonChecks({ onAdd }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const items = useSelector(selectChecklistItems);
 
   const candidateTexts = CHECK_NAMES.map(name => t(`checklist.commonChecks.${name}`));
   const texts = getSuggestedTexts(items, candidateTexts);

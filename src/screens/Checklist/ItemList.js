@@ -12,20 +12,20 @@ const DRAG_ACTIVATION_DISTANCE = 12;
 // half a row leaves the drop index unchanged.
 const AUTOSCROLL_STEP = 28;
 
-function getItemKey(item) {
-  return item.id;
+function getItemKey(itemId) {
+  return itemId;
 }
 
-/** The virtualized rows. The three callbacks must be stable, or a tap renders every row. */
-export function ItemList({ items, onToggle, onOpenOptions, onMove, ...listProps }) {
+/** The virtualized rows. The three callbacks must be stable, because the rows are memoized. */
+export function ItemList({ itemIds, onToggle, onOpenOptions, onMove, ...listProps }) {
   const styles = useStyles();
 
-  const rowCount = items.length;
+  const rowCount = itemIds.length;
 
   const renderItem = useCallback(
-    ({ item, drag, isActive }) => (
+    ({ item: itemId, drag, isActive }) => (
       <ItemRow
-        item={item}
+        itemId={itemId}
         rowCount={rowCount}
         isDragged={isActive}
         onToggle={onToggle}
@@ -46,7 +46,7 @@ export function ItemList({ items, onToggle, onOpenOptions, onMove, ...listProps 
   return (
     <DraggableFlatList
       testID="checklist-items"
-      data={items}
+      data={itemIds}
       keyExtractor={getItemKey}
       renderItem={renderItem}
       // Makes FlatList memoize its cell renderer.

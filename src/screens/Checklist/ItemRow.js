@@ -2,16 +2,18 @@ import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { DragHandle } from '../../components/DragHandle';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { selectChecklistItemById } from '../../data/checklistSlice';
 import { createThemedStyles } from '../../theme';
 import { CheckMark } from './CheckMark';
 
 export const ItemRow = memo(function ItemRow({
-  item,
+  itemId,
   rowCount,
   isDragged,
   onToggle,
@@ -21,6 +23,7 @@ export const ItemRow = memo(function ItemRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const item = useSelector(state => selectChecklistItemById(state, itemId));
 
   const { id, text, order, checked } = item;
 

@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { HeroPanel } from '../../components/HeroPanel';
+import { selectChecklistItems } from '../../data/checklistSlice';
+import { getChecklistProgress } from '../../domain/checklist';
 import { createThemedStyles } from '../../theme';
 import { ProgressRing } from './ProgressRing';
 
 // At the default font scale. With less width, the texts wrap below the ring.
 const MIN_TEXT_WIDTH = 120;
 
-/** `progress` is the result of `getChecklistProgress` for a list with at least one item. */
-export function ProgressPanel({ progress: { checkedCount, totalCount, stage } }) {
+/** The progress of a checklist that has at least one item. */
+export function ProgressPanel() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const items = useSelector(selectChecklistItems);
 
+  const { checkedCount, totalCount, stage } = getChecklistProgress(items);
   const isComplete = stage === 'complete';
   const flexBasis = MIN_TEXT_WIDTH * PixelRatio.getFontScale();
 

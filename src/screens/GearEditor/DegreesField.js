@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignedNumberField } from '../../components/SignedNumberField';
 import { TextField } from '../../components/TextField';
 
 /** A number field for a value within `limitsC`. `formatLimit` formats them for its error. */
-export function DegreesField({
+export const DegreesField = memo(function DegreesField({
   errorCode,
   isEdited,
   isBlurred,
@@ -21,4 +22,4 @@ export function DegreesField({
   const Field = limitsC.min < 0 ? SignedNumberField : TextField;
 
   return <Field inputMode="decimal" error={error} {...fieldProps} />;
-}
+});

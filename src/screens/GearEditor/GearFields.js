@@ -16,16 +16,23 @@ import { PresetField } from './PresetField';
 import { ProtectionField } from './ProtectionField';
 import { RangeFields } from './RangeFields';
 
+/** The larger fields are memoized and take single values, so a keystroke does not render them. */
 export function GearFields({ form, tempUnit }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   const { values, changeValues, getFieldProps } = form;
+  const presetName = values.presetId && t(`gearPresets.${values.presetId}.name`);
 
   return (
     <View style={styles.fields}>
       <View style={styles.nameRow}>
-        <PhotoField form={form} />
+        <PhotoField
+          category={values.category}
+          photoFileName={values.photoFileName}
+          pickedPhotoUri={values.pickedPhotoUri}
+          onChangeValues={changeValues}
+        />
         <FormTextField
           {...getFieldProps('name', 'minimum')}
           label={t('gearEditor.name')}
@@ -34,7 +41,14 @@ export function GearFields({ form, tempUnit }) {
         />
       </View>
       <CategoryField value={values.category} onChangeValues={changeValues} />
-      <PresetField form={form} tempUnit={tempUnit} />
+      <PresetField
+        category={values.category}
+        presetId={values.presetId}
+        hasOwnName={values.name.trim() !== '' && values.name !== presetName}
+        hasLinerName={values.linerName.trim() !== ''}
+        tempUnit={tempUnit}
+        onChangeValues={changeValues}
+      />
       <RangeFields form={form} tempUnit={tempUnit} />
       <ProtectionField
         name="wind"

@@ -1,5 +1,5 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
@@ -47,16 +47,20 @@ function PhotoPreview({ category, photoFileName, pickedPhotoUri }) {
 }
 
 /** A picked photo stays a temporary file until Save, so a discarded form leaves no file behind. */
-export function PhotoField({ form: { values, changeValues } }) {
+export const PhotoField = memo(function PhotoField({
+  category,
+  photoFileName,
+  pickedPhotoUri,
+  onChangeValues,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const { category, photoFileName, pickedPhotoUri } = values;
   const hasPhoto = Boolean(pickedPhotoUri ?? photoFileName);
 
   function replacePhoto(pickedUri) {
-    changeValues({ photoFileName: null, pickedPhotoUri: pickedUri });
+    onChangeValues({ photoFileName: null, pickedPhotoUri: pickedUri });
     setIsSheetOpen(false);
   }
 
@@ -83,7 +87,7 @@ export function PhotoField({ form: { values, changeValues } }) {
       ) : null}
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   tile: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,22 +9,27 @@ import { getPresetFormValues } from '../../domain/gearForm';
 import { GEAR_PRESETS } from '../../domain/gearPresets';
 import { createThemedStyles } from '../../theme';
 
-export function PresetField({ form, tempUnit }) {
+/** A preset leaves the name alone if `hasOwnName`, and the liner's name if `hasLinerName`. */
+export const PresetField = memo(function PresetField({
+  category,
+  presetId,
+  hasOwnName,
+  hasLinerName,
+  tempUnit,
+  onChangeValues,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  const { category, presetId, name, linerName } = form.values;
-
   function handleSelect(preset) {
     const values = getPresetFormValues(preset, tempUnit);
-    const isPreviousPresetName = presetId !== null && name === t(`gearPresets.${presetId}.name`);
-    if (name.trim() === '' || isPreviousPresetName) {
+    if (!hasOwnName) {
       values.name = t(`gearPresets.${preset.id}.name`);
     }
-    if (values.hasLiner && linerName.trim() === '') {
+    if (values.hasLiner && !hasLinerName) {
       values.linerName = t('gearEditor.presetLinerName');
     }
-    form.changeValues(values);
+    onChangeValues(values);
   }
 
   return (
@@ -43,7 +49,7 @@ export function PresetField({ form, tempUnit }) {
       </AppText>
     </Section>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

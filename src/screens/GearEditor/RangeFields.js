@@ -21,8 +21,6 @@ export function RangeFields({ form: { values, getFieldProps }, tempUnit }) {
   const styles = useStyles();
 
   const formatCooling = deltaC => formatNumber(convertDeltaFromCelsius(deltaC, tempUnit));
-  // With enlarged text the two fields stack.
-  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * PixelRatio.getFontScale() }];
 
   return (
     <View style={styles.group}>
@@ -32,14 +30,14 @@ export function RangeFields({ form: { values, getFieldProps }, tempUnit }) {
           label={t('gearEditor.minimum', { unit: temperatureSymbol })}
           limitsC={GEAR_RANGE_C}
           formatLimit={formatTemperature}
-          style={fieldStyle}
+          style={styles.field}
         />
         <DegreesField
           {...getFieldProps('maximum', values.hasLiner ? 'linerName' : 'notes')}
           label={t('gearEditor.maximum', { unit: temperatureSymbol })}
           limitsC={GEAR_RANGE_C}
           formatLimit={formatTemperature}
-          style={fieldStyle}
+          style={styles.field}
         />
       </View>
       <AppText variant="caption" color="secondaryText">
@@ -58,5 +56,6 @@ export function RangeFields({ form: { values, getFieldProps }, tempUnit }) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   group: { gap: spacing.sm, paddingTop: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexShrink: 1 },
+  // With enlarged text the two fields stack.
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * PixelRatio.getFontScale() },
 }));

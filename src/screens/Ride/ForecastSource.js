@@ -9,9 +9,12 @@ import { createThemedStyles } from '../../theme';
 // The data's CC BY 4.0 license requires this link wherever the data is shown.
 const PROVIDER = { name: 'Open-Meteo.com', url: 'https://open-meteo.com/' };
 
-function openProviderSite() {
-  // Rejects on a phone without a browser, where the link's text still gives the address.
-  Linking.openURL(PROVIDER.url).catch(() => {});
+async function openProviderSite() {
+  try {
+    await Linking.openURL(PROVIDER.url);
+  } catch {
+    // The phone has no browser. The link's text still gives the address.
+  }
 }
 
 export function ForecastSource({ fetchedAt, now }) {

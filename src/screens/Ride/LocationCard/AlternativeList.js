@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { Section } from '../../../components/Section';
 import { GearRow } from './GearRow';
-import { GearSection } from './GearSection';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -19,7 +19,7 @@ export function AlternativeList({ alternatives, onOpenGear }) {
   }
 
   return (
-    <GearSection title={t('card.alternatives')}>
+    <Section role="group" aria-label={t('card.alternatives')} title={t('card.alternatives')}>
       {visibleRows.map(row => (
         <GearRow key={row.item.id} {...row} onPress={onOpenGear} />
       ))}
@@ -32,6 +32,6 @@ export function AlternativeList({ alternatives, onOpenGear }) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       ) : null}
-    </GearSection>
+    </Section>
   );
 }

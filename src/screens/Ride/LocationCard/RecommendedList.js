@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '../../../components/Section';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { GearLine } from '../GearLine';
 import { GearRow } from './GearRow';
-import { GearSection } from './GearSection';
 
 export function RecommendedList({ gear, onOpenGear }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function RecommendedList({ gear, onOpenGear }) {
   );
 
   return (
-    <GearSection title={t('card.recommended')}>
+    <Section role="group" aria-label={t('card.recommended')} title={t('card.recommended')}>
       {picks.map(pick => (
         <GearRow key={pick.item.category} {...pick} onPress={onOpenGear} />
       ))}
@@ -36,6 +36,6 @@ export function RecommendedList({ gear, onOpenGear }) {
           caption={formatList(categories.map(category => t(`category.${category}`)))}
         />
       ))}
-    </GearSection>
+    </Section>
   );
 }

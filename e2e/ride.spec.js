@@ -57,7 +57,8 @@ test('dragging a location reorders the ride', async ({ page }) => {
 });
 
 test('going offline keeps the forecast and marks it stale', async ({ page, context }) => {
-  await page.goto('/?scenario=tour', { waitUntil: 'networkidle' });
+  await page.goto('/?scenario=tour');
+  await expect(page.getByTestId('hourly-chart')).toHaveCount(3);
 
   await context.setOffline(true);
 

@@ -101,9 +101,11 @@ export async function openScreenState(page, stateName, language = 'en') {
   const [scenarioName, ...steps] = SCREEN_STATES[stateName];
   const driver = createDriver(page, language);
 
-  const waitUntil = scenarioName === 'loading' ? 'load' : 'networkidle';
-  await page.goto(`/?scenario=${scenarioName}`, { waitUntil });
+  await page.goto(`/?scenario=${scenarioName}`);
   await page.getByRole('heading').first().waitFor();
+  if (scenarioName !== 'loading') {
+    await page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
+  }
   for (const [functionName, ...args] of steps) {
     await driver[functionName](...args);
   }

@@ -75,7 +75,7 @@ body > header {
 
 #scenario-menu {
   width: 220px;
-  max-height: 85%;
+  max-height: 92%;
   padding: 20px;
   border: 0;
   border-radius: 24px;
@@ -89,7 +89,7 @@ body > header {
   a {
     display: block;
     margin: 0 -8px;
-    padding: 6px 8px;
+    padding: 5px 8px;
     border-radius: 12px;
     color: inherit;
     font-weight: 600;

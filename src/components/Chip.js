@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** An outlined pill. It is a radio button if `isSelected` is given, otherwise a button. */
-export function Chip({ label, icon, isSelected, ...touchableProps }) {
+export function Chip({ label, icon, isSelected, style, ...touchableProps }) {
   const styles = useStyles();
 
   const color = isSelected ? 'onSelected' : 'text';
@@ -13,7 +13,7 @@ export function Chip({ label, icon, isSelected, ...touchableProps }) {
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}
     >
       {icon ? <Icon icon={icon} color={color} size={16} /> : null}
@@ -28,6 +28,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,

@@ -28,16 +28,18 @@ export function Notice({
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colors[surface] }, style]}>
       <Icon icon={icon} color={content} size={18} />
-      <AppText variant="captionStrong" color={content} style={styles.message}>
-        {message}
-      </AppText>
-      {action ? (
-        <Touchable onPress={action.onPress} style={styles.control}>
-          <AppText variant="captionStrong" color={content} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      ) : null}
+      <View style={styles.body}>
+        <AppText variant="captionStrong" color={content} style={styles.message}>
+          {message}
+        </AppText>
+        {action ? (
+          <Touchable onPress={action.onPress} style={[styles.control, styles.action]}>
+            <AppText variant="captionStrong" color={content} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        ) : null}
+      </View>
       {onDismiss ? (
         <Touchable aria-label={t('common.dismiss')} onPress={onDismiss} style={styles.control}>
           <Icon icon={XIcon} color={content} size={18} />
@@ -55,19 +57,28 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     paddingEnd: spacing.xs,
     borderRadius: radii.md,
   },
-  message: {
+  // The action follows a short message and wraps below a long one.
+  body: {
     flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    paddingBottom: spacing.md,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
     fontWeight: '600',
   },
   control: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '36%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
-  actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
+  action: { marginBottom: -spacing.md },
+  actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -76,7 +76,7 @@ export function Sheet({ title, onClose, isScrollable = true, footer, children })
           ) : (
             children
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -100,6 +100,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     padding: spacing.lg,
     paddingTop: spacing.xl,
   },
+  footer: { paddingTop: spacing.xs },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -9,8 +9,6 @@ import { readStop } from './stopReading';
 /** Resolves the ids of a recommendation to the rows that a card lists. */
 function listGearRows({ picks, alternatives, missingCategories, effectiveC }, gearItems) {
   const findItem = gearId => gearItems.find(item => item.id === gearId);
-  const isSaved = category => gearItems.some(item => item.category === category);
-  const missingClothing = missingCategories.filter(category => category !== 'rainsuit');
 
   return {
     picks: Object.values(picks).map(({ gearId, useLiner }) => ({
@@ -24,8 +22,7 @@ function listGearRows({ picks, alternatives, missingCategories, effectiveC }, ge
         const isOutOfRange = missingCategories.includes(item.category);
         return { item, isOutOfRange, useLiner: !isOutOfRange && needsLiner(item, effectiveC) };
       }),
-    unfitCategories: missingClothing.filter(isSaved),
-    unsavedCategories: missingClothing.filter(category => !isSaved(category)),
+    missingClothing: missingCategories.filter(category => category !== 'rainsuit'),
     lacksRainGear: missingCategories.includes('rainsuit'),
   };
 }

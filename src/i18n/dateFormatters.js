@@ -15,7 +15,8 @@ export function createDateFormatters({ formatLocale, uses24HourClock }) {
     if (!dateTimeFormats.has(cacheKey)) {
       dateTimeFormats.set(cacheKey, new Intl.DateTimeFormat(formatLocale, options));
     }
-    return dateTimeFormats.get(cacheKey).format(new Date(instant));
+    // No-break spaces keep a time such as "8:45 AM" on one line.
+    return dateTimeFormats.get(cacheKey).format(new Date(instant)).replace(/\s/g, '\u00a0');
   }
 
   function formatTime(instant) {

@@ -15,8 +15,8 @@ test.each([
 
 test.each([
   ['2027-05-01', '18:10'],
-  ['2027-05-02', 'Sun 18:10'],
-  ['2027-05-08', 'May 8, 18:10'],
+  ['2027-05-02', 'Sun\u00a018:10'],
+  ['2027-05-08', 'May\u00a08,\u00a018:10'],
 ])('on 1 May a time on %s is "%s"', (date, expected) => {
   expect(formatters.formatDayTime(buildLocalInstant('18:10', date), EVENING)).toBe(expected);
 });

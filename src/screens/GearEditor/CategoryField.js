@@ -7,16 +7,25 @@ import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
+import { useColumnCount } from '../../components/useColumnCount';
 import { GEAR_CATEGORIES } from '../../domain/gear';
 import { createThemedStyles } from '../../theme';
+
+const COLUMNS = { minColumnWidth: 82, initialCount: 4 };
 
 export const CategoryField = memo(function CategoryField({ value, onChangeValues }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { columnStyle, handleLayout } = useColumnCount(COLUMNS);
 
   return (
     <Section title={t('gearEditor.category')}>
-      <View role="radiogroup" aria-label={t('gearEditor.category')} style={styles.grid}>
+      <View
+        role="radiogroup"
+        aria-label={t('gearEditor.category')}
+        onLayout={handleLayout}
+        style={styles.grid}
+      >
         {GEAR_CATEGORIES.map(category => {
           const isSelected = category === value;
           const color = isSelected ? 'onSelected' : 'text';
@@ -26,11 +35,11 @@ export const CategoryField = memo(function CategoryField({ value, onChangeValues
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChangeValues({ category })}
-              style={styles.cell}
+              style={[styles.cell, columnStyle]}
             >
               <View style={[styles.tile, isSelected && styles.selectedTile]}>
                 <Icon icon={CATEGORY_ICONS[category]} color={color} size={32} />
-                <AppText variant="label" color={color}>
+                <AppText variant="label" color={color} style={styles.label}>
                   {t(`category.${category}`)}
                 </AppText>
               </View>
@@ -44,14 +53,14 @@ export const CategoryField = memo(function CategoryField({ value, onChangeValues
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs / 2 },
-  // Four cells to a row. A long or enlarged label widens its cell instead of breaking mid-word.
-  cell: { flexGrow: 1, minWidth: '25%', padding: spacing.xs / 2 },
+  cell: { padding: spacing.xs / 2 },
   tile: {
+    flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.card,
   },
+  label: { textAlign: 'center' },
   selectedTile: { backgroundColor: colors.selected },
 }));

@@ -1,14 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
-import { PixelRatio, SectionList, View } from 'react-native';
+import { useMemo, useRef } from 'react';
+import { SectionList, View } from 'react-native';
 
+import { useColumnCount } from '../../components/useColumnCount';
 import { createThemedStyles } from '../../theme';
 import { buildGridSections } from './buildGridSections';
 import { CategoryHeading } from './CategoryHeading';
 import { GearCard } from './GearCard';
 
-const DEFAULT_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 150;
+const COLUMNS = { minColumnWidth: 150, initialCount: 2 };
 // Counted in cells: a heading, a row of cards and a section's empty footer are one cell each.
 const INITIAL_CELL_COUNT = 8;
 const RENDERED_VIEWPORT_COUNT = 5;
@@ -21,25 +21,15 @@ function renderSectionHeader({ section }) {
 export function GearGrid({ items, emptyState, onOpenItem, children }) {
   const styles = useStyles();
   const listRef = useRef(null);
-  const [columnCount, setColumnCount] = useState(DEFAULT_COLUMN_COUNT);
+  const { columnCount, columnStyle, handleLayout } = useColumnCount(COLUMNS);
   const sections = useMemo(() => buildGridSections(items, columnCount), [items, columnCount]);
   useScrollToTop(listRef);
-
-  const columnStyle = [styles.column, { width: `${100 / columnCount}%` }];
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    // A hidden screen can report a width of 0.
-    if (layout.width > 0) {
-      const columnWidth = MIN_COLUMN_WIDTH * Math.max(PixelRatio.getFontScale(), 1);
-      setColumnCount(Math.max(Math.floor(layout.width / columnWidth), 1));
-    }
-  }
 
   function renderRow({ item: rowItems }) {
     return (
       <View style={styles.row}>
         {rowItems.map(item => (
-          <View key={item.id} style={columnStyle}>
+          <View key={item.id} style={[styles.column, columnStyle]}>
             <GearCard item={item} onOpen={onOpenItem} />
           </View>
         ))}

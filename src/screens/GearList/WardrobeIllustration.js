@@ -1,5 +1,6 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { Illustration } from '../../components/Illustration';
 import { useTheme } from '../../theme';
 
 /** A clothes rail with pants, a jacket and a free hanger, above a helmet. */
@@ -7,7 +8,7 @@ export function WardrobeIllustration() {
   const { colors } = useTheme();
 
   return (
-    <Svg width="100%" height={190} viewBox="0 0 320 190">
+    <Illustration width={320} height={190}>
       <G fill="none" strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
         <Rect x={0} y={8} width={320} height={7} rx={3.5} fill={colors.track} />
         <Rect x={0} y={180} width={320} height={7} rx={3.5} fill={colors.track} />
@@ -52,6 +53,6 @@ export function WardrobeIllustration() {
           <Circle cx={289} cy={153} r={3} fill={colors.card} />
         </G>
       </G>
-    </Svg>
+    </Illustration>
   );
 }

@@ -37,7 +37,7 @@ export function RideControls() {
       <Touchable
         accessibilityHint={t('timeSheet.title')}
         onPress={() => setIsTimeSheetOpen(true)}
-        style={styles.timeButton}
+        style={[styles.timeButton, arrivalTime && styles.arrivalButton]}
       >
         <Icon icon={ClockIcon} size={18} />
         <AppText variant="bodyStrong" style={styles.timeLabel}>
@@ -67,5 +67,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  timeLabel: { flexShrink: 1 },
+  // Takes the spare width, and wraps its label before it wraps below the mode control.
+  arrivalButton: { flexGrow: 100, flexBasis: 170 },
+  timeLabel: { flexShrink: 1, textAlign: 'center' },
 }));

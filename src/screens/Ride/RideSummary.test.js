@@ -26,6 +26,14 @@ describe('a ride over a cold, wet pass', () => {
     expect(screen.getByText('Dress for 4 °C and rain at Brenner right now')).toBeOnTheScreen();
   });
 
+  test('shows the coldest and warmest temperature and the rain chance', async () => {
+    await renderRide({ forecasts });
+
+    for (const text of ['4.0', '15.0', '70']) {
+      expect(getSummary().getByText(text)).toBeOnTheScreen();
+    }
+  });
+
   test('shows its hazards', async () => {
     await renderRide({ forecasts });
 
@@ -60,6 +68,12 @@ describe('a ride over a cold, wet pass', () => {
       screen.getByText('Not protected from the rain: Touring jacket, Jeans'),
     ).toBeOnTheScreen();
   });
+});
+
+test('a ride at one temperature shows it once', async () => {
+  await renderRide();
+
+  expect(getSummary().getAllByText('15.0')).toHaveLength(1);
 });
 
 describe('pressing an item', () => {

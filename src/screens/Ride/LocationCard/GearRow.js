@@ -1,4 +1,5 @@
 import DropletIcon from 'lucide-react-native/icons/droplet';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { createThemedStyles } from '../../../theme';
 import { GearLine } from '../GearLine';
 import { joinDetails } from '../joinDetails';
 
-export function GearRow({ item, useLiner, isOutOfRange, onPress }) {
+const RowContent = memo(function RowContent({ item, useLiner, isOutOfRange }) {
   const { t } = useTranslation();
   const { formatTemperatureRange } = useFormatters();
   const styles = useStyles();
@@ -17,18 +18,24 @@ export function GearRow({ item, useLiner, isOutOfRange, onPress }) {
   const isForRain = item.category === 'rainsuit' && !isOutOfRange;
 
   return (
-    <Touchable onPress={() => onPress(item.id)}>
-      <GearLine
-        item={item}
-        title={item.name}
-        caption={joinDetails(t(`category.${item.category}`), formatTemperatureRange(item))}
-      >
-        <View style={styles.badges}>
-          {isForRain ? <Badge icon={DropletIcon} tone="rain" label={t('card.badge.rain')} /> : null}
-          {useLiner ? <Badge label={t('card.badge.liner')} /> : null}
-          {isOutOfRange ? <Badge tone="warning" label={t('card.badge.outOfRange')} /> : null}
-        </View>
-      </GearLine>
+    <GearLine
+      item={item}
+      title={item.name}
+      caption={joinDetails(t(`category.${item.category}`), formatTemperatureRange(item))}
+    >
+      <View style={styles.badges}>
+        {isForRain ? <Badge icon={DropletIcon} tone="rain" label={t('card.badge.rain')} /> : null}
+        {useLiner ? <Badge label={t('card.badge.liner')} /> : null}
+        {isOutOfRange ? <Badge tone="warning" label={t('card.badge.outOfRange')} /> : null}
+      </View>
+    </GearLine>
+  );
+});
+
+export function GearRow({ onPress, ...contentProps }) {
+  return (
+    <Touchable onPress={() => onPress(contentProps.item.id)}>
+      <RowContent {...contentProps} />
     </Touchable>
   );
 }

@@ -9,10 +9,7 @@ export function RecommendedList({ gear, onOpenGear }) {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
 
-  const { picks, unfitCategories, unsavedCategories, lacksRainGear } = gear;
-  const missingRows = [...unfitCategories.map(category => [category]), unsavedCategories].filter(
-    categories => categories.length > 0,
-  );
+  const { picks, missingClothing, lacksRainGear } = gear;
 
   return (
     <Section role="group" aria-label={t('card.recommended')} title={t('card.recommended')}>
@@ -27,15 +24,14 @@ export function RecommendedList({ gear, onOpenGear }) {
           caption={t('category.rainsuit')}
         />
       ) : null}
-      {missingRows.map(categories => (
+      {missingClothing.length > 0 ? (
         <GearLine
-          key={categories[0]}
-          item={{ category: categories[0] }}
+          item={{ category: missingClothing[0] }}
           title={t('card.nothingSuitable')}
           titleColor="secondaryText"
-          caption={formatList(categories.map(category => t(`category.${category}`)))}
+          caption={formatList(missingClothing.map(category => t(`category.${category}`)))}
         />
-      ))}
+      ) : null}
     </Section>
   );
 }

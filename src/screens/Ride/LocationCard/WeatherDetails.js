@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles } from '../../../theme';
+
+// Above this font scale, three columns would break inside a value.
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 function Detail({ label, value, valueColor, caption }) {
   const styles = useStyles();
@@ -29,11 +32,12 @@ export function WeatherDetails({ sample: { snapshot, rainy } }) {
     useFormatters();
   const styles = useStyles();
 
+  const isFontLarge = PixelRatio.getFontScale() > MAX_SINGLE_ROW_FONT_SCALE;
   const hasProbability = snapshot.precipProbPct !== null;
   const precipitation = formatPrecipitation(snapshot.precipMm);
 
   return (
-    <View style={styles.details}>
+    <View style={[styles.details, isFontLarge && styles.wrappingDetails]}>
       <Detail
         label={t('card.air')}
         value={formatTemperature(snapshot.tempC)}
@@ -63,5 +67,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.inset,
   },
+  wrappingDetails: { flexWrap: 'wrap' },
   detail: { flexShrink: 1, minWidth: '22%' },
 }));

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../../theme';
 import { joinDetails } from '../joinDetails';
 
 // A longer sentence uses the smaller type, so that the outfit stays in view.
-const MAX_TITLE_LENGTH = 60;
+const MAX_TITLE_LENGTH = 54;
 
 export function Verdict({ plan: { readings, isComplete, weather }, isLoading, now }) {
   const { t } = useTranslation();

@@ -9,6 +9,18 @@ export function WeatherStatistics({ weather: { ridingSpan, peakRain, rainy }, is
   const { t } = useTranslation();
   const { formatDegrees, formatNumber, temperatureSymbol: unit } = useFormatters();
 
+  const { coldestC, warmestC } = ridingSpan;
+  const describeTemperature = (labelKey, tempC) => ({
+    label: t(labelKey, { unit }),
+    value: formatDegrees(tempC, 1),
+  });
+  const temperatures =
+    coldestC === warmestC
+      ? [describeTemperature('summary.ridingTemperature', coldestC)]
+      : [
+          describeTemperature('summary.coldest', coldestC),
+          describeTemperature('summary.warmest', warmestC),
+        ];
   const rain =
     peakRain.precipProbPct === null
       ? { label: t('summary.rainAmount'), value: formatNumber(peakRain.precipMm, 1) }
@@ -18,11 +30,7 @@ export function WeatherStatistics({ weather: { ridingSpan, peakRain, rainy }, is
 
   return (
     <StatisticRow
-      statistics={[
-        { label: t('summary.coldest', { unit }), value: formatDegrees(ridingSpan.coldestC, 1) },
-        { label: t('summary.warmest', { unit }), value: formatDegrees(ridingSpan.warmestC, 1) },
-        isRainKnown ? rain : { ...rain, value: UNKNOWN_VALUE },
-      ]}
+      statistics={[...temperatures, isRainKnown ? rain : { ...rain, value: UNKNOWN_VALUE }]}
     />
   );
 }

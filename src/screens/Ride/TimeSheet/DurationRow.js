@@ -15,7 +15,7 @@ import { OptionalRow } from './OptionalRow';
 
 const STEP_MINUTES = 10;
 const INITIAL_MINUTES = 60;
-const COMMON_MINUTES = [30, 60, 120, 240];
+const COMMON_MINUTES = [30, 60, 120, 240, 360, 480];
 const RANGE_MINUTES = { min: STEP_MINUTES, max: MAX_RIDE_DURATION_MINUTES };
 
 export function DurationRow({ value, onChange, ...rowProps }) {
@@ -58,6 +58,7 @@ export function DurationRow({ value, onChange, ...rowProps }) {
             label={formatDuration(minutes)}
             isSelected={minutes === value}
             onPress={() => onChange(minutes)}
+            style={styles.chip}
           />
         ))}
       </View>
@@ -70,8 +71,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     gap: spacing.sm,
     paddingTop: spacing.md,
   },
+  chip: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.xs },
 }));

@@ -53,7 +53,13 @@ export function WeekStrip({ label, value, now, onChange, style }) {
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   strip: { flexGrow: 1 },
-  day: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: sizes.touchTarget },
+  day: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 2,
+  },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/renderApp';
-import { getCard, renderRide } from '../../../test/rideScreenDriver';
+import { fillField, pressButton } from '../../../test/renderApp';
+import { getCard, renderRide, stallRequest } from '../../../test/rideScreenDriver';
 
 const forecasts = { Innsbruck: {}, Brenner: {}, Bolzano: {} };
 
@@ -61,5 +61,38 @@ describe('reordering', () => {
     await moveBrennerUp();
 
     expect(weatherClient.fetchForecast).toHaveBeenCalledTimes(3);
+  });
+});
+
+describe('editing', () => {
+  async function editInnsbruck(fieldLabel, text) {
+    await pressButton('Edit Innsbruck');
+    await fillField(fieldLabel, text);
+    await pressButton('Save');
+  }
+
+  test('the name makes no request', async () => {
+    const { weatherClient } = await renderRide();
+
+    await editInnsbruck('Name', 'Home');
+
+    expect(weatherClient.fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('the coordinates requests a forecast for the new ones', async () => {
+    const { weatherClient } = await renderRide();
+
+    await editInnsbruck('Longitude', '12,5');
+
+    expect(weatherClient.fetchForecast.mock.lastCall[0]).toEqual({ latitude: 47, longitude: 12.5 });
+  });
+
+  test('the coordinates discards the old forecast', async () => {
+    const { weatherClient } = await renderRide();
+    weatherClient.fetchForecast.mockImplementation(stallRequest);
+
+    await editInnsbruck('Longitude', '12.5');
+
+    expect(getCard().getByRole('progressbar')).toBeOnTheScreen();
   });
 });

@@ -67,5 +67,15 @@ export const SCENARIOS = {
       positionProvider: createFailingPositionProvider('servicesOff'),
     }),
   },
+  deviceFaults: {
+    title: 'Position and photos fail',
+    overrideServices: ({ photoStore }) => ({
+      positionProvider: createFailingPositionProvider('timeout'),
+      photoStore: {
+        ...photoStore,
+        importPhoto: () => Promise.reject(new Error('Simulated copy failure')),
+      },
+    }),
+  },
   ...STORAGE_SCENARIOS,
 };

@@ -1,5 +1,7 @@
 import { createDriver } from './createDriver';
 
+const PHOTO_PATH = 'ios/Gearcast/Images.xcassets/AppIcon.appiconset/AppIcon.png';
+
 const timeSheet = [['press', 'ride.arrive']];
 const locationEditor = [['press', 'ride.addLocation']];
 const useMyLocation = [...locationEditor, ['press', 'locationEditor.useMyLocation']];
@@ -48,6 +50,7 @@ const SCREEN_STATES = {
   'location-edit': ['longNames', ['press', 'card.edit']],
   'location-invalid': ['empty', ...locationEditor, ['fill', 'locationEditor.latitude.label', '95']],
   'location-denied': ['denied', ...useMyLocation],
+  'location-timeout': ['deviceFaults', ...useMyLocation],
   'location-no-map': ['noMap', ...useMyLocation],
   'gear-empty': ['empty', ...gearList],
   'gear-list': ['tour', ...gearList],
@@ -62,6 +65,12 @@ const SCREEN_STATES = {
   'editor-invalid': ['empty', ...gearEditor, ['press', 'common.save']],
   'editor-saved': ['empty', ...filledGearEditor, ['press', 'gearEditor.saveAndAddAnother']],
   'editor-photo-denied': ['denied', ...photoSheet, ['press', 'gearPhoto.camera']],
+  'editor-photo-failure': [
+    'deviceFaults',
+    ...photoSheet,
+    ['chooseFile', 'gearPhoto.library', PHOTO_PATH],
+    ['press', 'common.save'],
+  ],
   'editor-discard': ['empty', ...filledGearEditor, ['press', 'common.back']],
   'editor-delete': ['tour', ...gearDetail, ['press', 'gear.edit'], ['press', 'gearEditor.delete']],
   'coverage-chart': ['tour', ...coverage],

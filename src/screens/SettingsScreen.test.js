@@ -8,6 +8,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../../test/renderApp';
+import { getCard, renderRide } from '../../test/rideScreenDriver';
 
 async function openSettings(storedData) {
   const services = await renderApp({ storedData });
@@ -154,6 +155,19 @@ test('changing settings makes no weather request', async () => {
   await fireSliderEvent('Dress for rain from', 'slidingComplete', 10);
 
   expect(weatherClient.fetchForecast).not.toHaveBeenCalled();
+});
+
+test('a new highway speed recomputes the riding temperature', async () => {
+  await renderRide({
+    forecasts: { Innsbruck: { conditions: { tempC: 10, windKmh: 10 } } },
+    settings: { mode: 'highway' },
+  });
+  await pressButton('Settings');
+
+  await fireSliderEvent('Highway speed', 'slidingComplete', 160);
+  await pressButton('Back');
+
+  expect(getCard().getByText('2.5 °C')).toBeOnTheScreen();
 });
 
 test('the app version is shown', async () => {

@@ -1,3 +1,5 @@
+import { findMinBy } from '../../src/domain/collections';
+
 const RESPONSE_DELAY_MS = 400;
 const TOWN_RADIUS_DEGREES = 0.2;
 const REGION_RADIUS_DEGREES = 1.5;
@@ -34,10 +36,11 @@ export const positionProvider = {
 export const placeNamer = {
   async getPlaceName({ latitude, longitude }) {
     await simulateLatency();
-    const [{ name, distance }] = TOWNS.map(town => ({
+    const towns = TOWNS.map(town => ({
       name: town.name,
       distance: Math.hypot(town.latitude - latitude, town.longitude - longitude),
-    })).sort((first, second) => first.distance - second.distance);
+    }));
+    const { name, distance } = findMinBy(towns, town => town.distance);
 
     if (distance > REGION_RADIUS_DEGREES) {
       return null;

@@ -1,4 +1,5 @@
 import { gearItemDeleted, gearItemSaved, selectGearItemById } from './gearSlice';
+import { deletePhotos } from './photoFiles';
 import { saveRiderData } from './storageSlice';
 
 /**
@@ -9,8 +10,7 @@ function deletePhotoAfterWrite(fileName) {
   return async (dispatch, _, { photoStore }) => {
     const isWritten = await dispatch(saveRiderData());
     if (isWritten && fileName !== null) {
-      // A file that cannot be deleted now is removed as an orphan at the next launch.
-      await photoStore.deletePhoto(fileName).catch(() => {});
+      await deletePhotos(photoStore, [fileName]);
     }
     return isWritten;
   };

@@ -1,16 +1,18 @@
 // An assignment says what the rider wears in one category: one item, or null, for each sample.
 import { findFirstInOrder, findMinBy } from './collections';
 import { getLowestCoveredC } from './gear';
-import { compareGear, findNearestGear, fitsTemperature, getRangeDistanceC } from './gearFit';
+import {
+  compareGear,
+  filterFittingItems,
+  findNearestGear,
+  fitsTemperature,
+  getRangeDistanceC,
+} from './gearFit';
 import { getRidingSpan } from './rideSamples';
 
 const SWAPPABLE_CATEGORIES = ['gloves', 'midlayer', 'neck'];
 const OPTIONAL_CATEGORIES = ['base', 'midlayer', 'neck'];
 const INSULATING_LAYER_LIMIT_C = 10;
-
-function filterFittingItems(items, effectiveC) {
-  return items.filter(item => fitsTemperature(item, effectiveC));
-}
 
 function filterUncoveredSamples(samples, items) {
   return samples.filter(sample => !items.some(item => fitsTemperature(item, sample.effectiveC)));

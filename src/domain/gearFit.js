@@ -6,6 +6,10 @@ export function fitsTemperature(item, effectiveC) {
   return effectiveC <= item.maxC && effectiveC >= getLowestCoveredC(item);
 }
 
+export function filterFittingItems(items, effectiveC) {
+  return items.filter(item => fitsTemperature(item, effectiveC));
+}
+
 export function needsLiner(item, effectiveC) {
   return item.hasLiner && effectiveC < item.minC;
 }
@@ -37,9 +41,9 @@ export function compareGear(first, second, exposure) {
 
 /** Returns the `items` that fit `exposure`, best first. */
 export function rankFittingGear(items, exposure) {
-  return items
-    .filter(item => fitsTemperature(item, exposure.effectiveC))
-    .sort((first, second) => compareGear(first, second, exposure));
+  return filterFittingItems(items, exposure.effectiveC).sort((first, second) =>
+    compareGear(first, second, exposure),
+  );
 }
 
 /** Returns the item with the smallest range distance, or undefined if `items` is empty. */

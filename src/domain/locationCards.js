@@ -1,9 +1,9 @@
 import { needsLiner } from './gearFit';
 import { getHourlySeries } from './hourlySeries';
 import { recommendGear } from './recommendation';
-import { toSamples } from './rideSamples';
-import { getOutboundLeg, getPassingTimeMs } from './rideTimes';
-import { getRouteFractions, getRouteRole } from './route';
+import { listStopVisits, toSamples } from './rideSamples';
+import { getOutboundLeg } from './rideTimes';
+import { getRouteRole } from './route';
 import { readStop } from './stopReading';
 
 /** Resolves the ids of a recommendation to the rows that a card lists. */
@@ -43,12 +43,11 @@ function describeSample(sample, { forecast, gearItems, settings }) {
  * passes it, its `role` and `timeZone` and, if it has data, the result of `describeSample`.
  */
 export function buildLocationCards({ stops, gearItems, settings, now }) {
-  const leg = getOutboundLeg(settings, now);
-  const fractions = getRouteFractions(stops.map(stop => stop.location));
+  const visits = listStopVisits(stops, getOutboundLeg(settings, now));
 
-  return stops.map((stop, index) => {
+  return visits.map(({ stop, timeMs }, index) => {
     const { forecast } = stop;
-    const reading = readStop(stop, getPassingTimeMs(leg, fractions[index]), now);
+    const reading = readStop(stop, timeMs, now);
     const [sample] = toSamples([reading], settings);
     return {
       role: getRouteRole(index, stops.length),

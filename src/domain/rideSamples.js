@@ -15,13 +15,18 @@ function listFullHoursWithin({ departureMs, arrivalMs }) {
   return fullHoursMs;
 }
 
-/** Reads each stop as the rider passes it, and the nearest stop at each full hour in between. */
-export function readLeg(stops, leg, now) {
+/** Returns `{ stop, timeMs }` for each of `stops`: the time at which the rider passes it. */
+export function listStopVisits(stops, leg) {
   const fractions = getRouteFractions(stops.map(stop => stop.location));
-  const stopVisits = stops.map((stop, index) => ({
+  return stops.map((stop, index) => ({
     stop,
     timeMs: getPassingTimeMs(leg, fractions[index]),
   }));
+}
+
+/** Reads each stop as the rider passes it, and the nearest stop at each full hour in between. */
+export function readLeg(stops, leg, now) {
+  const stopVisits = listStopVisits(stops, leg);
   // The departure is listed for a single location, whose only visit is the arrival.
   const hourlyVisits = [leg.departureMs, ...listFullHoursWithin(leg)]
     .filter(timeMs => stopVisits.every(visit => visit.timeMs !== timeMs))

@@ -1,4 +1,5 @@
 // A range is `{ minC, maxC }` and includes both limits.
+import { findMaxBy } from './collections';
 
 /** Returns the union of `ranges` as disjoint ranges, coldest first. */
 export function mergeRanges(ranges) {
@@ -28,7 +29,5 @@ export function intersectRanges(firstRanges, secondRanges) {
 
 /** Returns null if `ranges` is empty. */
 export function findWidestRange(ranges) {
-  const getWidthC = ({ minC, maxC }) => maxC - minC;
-  const [widestRange] = [...ranges].sort((first, second) => getWidthC(second) - getWidthC(first));
-  return widestRange ?? null;
+  return findMaxBy(ranges, ({ minC, maxC }) => maxC - minC) ?? null;
 }

@@ -41,12 +41,17 @@ export function createNumberFormatters({ formatLocale, tempUnit, windUnit, t }) 
     return formatDecimal(convertFromCelsius(tempC, tempUnit), decimalCount, decimalCount);
   }
 
+  /** The number alone, with the precision of a gear range: at most one decimal. */
+  function formatRangeLimit(tempC) {
+    return formatNumber(convertFromCelsius(tempC, tempUnit), 1);
+  }
+
   function formatTemperatureRange({ minC, maxC }) {
-    const [min, max] = [minC, maxC].map(tempC => roundTo(convertFromCelsius(tempC, tempUnit), 1));
+    const isNegative = roundTo(convertFromCelsius(minC, tempUnit), 1) < 0;
     // A dash beside a minus sign is hard to read, so a negative range uses a word.
-    return t(min < 0 ? 'units.signedRange' : 'units.range', {
-      min: formatNumber(min, 1),
-      max: formatNumber(max, 1),
+    return t(isNegative ? 'units.signedRange' : 'units.range', {
+      min: formatRangeLimit(minC),
+      max: formatRangeLimit(maxC),
       unit: temperatureSymbol,
     });
   }
@@ -70,6 +75,7 @@ export function createNumberFormatters({ formatLocale, tempUnit, windUnit, t }) 
     decimalSeparator: formatNumber(0.5, 1).includes(',') ? ',' : '.',
     formatNumber,
     formatDegrees,
+    formatRangeLimit,
     formatTemperatureRange,
     formatDuration,
     formatTemperature: (tempC, decimalCount) =>

@@ -33,7 +33,6 @@ export function CoverageScreen({ navigation }) {
         </HeroPanel>
         <GapList
           gaps={gaps}
-          tempUnit={tempUnit}
           onAddGear={category => navigation.navigate('GearEditor', { category })}
         />
       </ScreenScrollView>

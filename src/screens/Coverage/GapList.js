@@ -9,16 +9,15 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TYPICAL_RIDING_RANGE } from '../../domain/coverage';
-import { convertFromCelsius } from '../../domain/units';
 import { useFormatters } from '../../i18n/useFormatters';
 
 /** The `gaps` in words. Pressing one calls `onAddGear` with its category. */
-export function GapList({ gaps, tempUnit, onAddGear }) {
+export function GapList({ gaps, onAddGear }) {
   const { t } = useTranslation();
-  const { formatNumber, formatTemperatureRange, temperatureSymbol } = useFormatters();
+  const { formatRangeLimit, formatTemperatureRange, temperatureSymbol } = useFormatters();
 
   function formatLimit(tempC) {
-    return Number.isFinite(tempC) ? formatNumber(convertFromCelsius(tempC, tempUnit), 1) : null;
+    return Number.isFinite(tempC) ? formatRangeLimit(tempC) : null;
   }
 
   return (

@@ -7,18 +7,17 @@ import { StatisticRow } from '../../components/StatisticRow';
 import { TemperatureAxis } from '../../components/TemperatureAxis';
 import { getGearRanges } from '../../domain/coverage';
 import { getLowestCoveredC } from '../../domain/gear';
-import { convertFromCelsius } from '../../domain/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 
 export function RangeCard({ item, tempUnit }) {
   const { t } = useTranslation();
-  const { formatNumber, temperatureSymbol } = useFormatters();
+  const { formatRangeLimit, temperatureSymbol } = useFormatters();
   const styles = useStyles();
 
   const createStatistic = (labelKey, tempC) => ({
     label: t(labelKey, { unit: temperatureSymbol }),
-    value: formatNumber(convertFromCelsius(tempC, tempUnit), 1),
+    value: formatRangeLimit(tempC),
   });
   const statistics = [
     ...(item.hasLiner ? [createStatistic('gearDetail.withLiner', getLowestCoveredC(item))] : []),
